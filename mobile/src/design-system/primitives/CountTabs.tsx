@@ -1,0 +1,49 @@
+import { Pressable, ScrollView, View } from 'react-native';
+import { joinClasses, PRESSED } from '../recipes';
+import { Text } from './Text';
+
+interface Props<Value> {
+  tabs: readonly { value: Value; label: string; count?: number }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function CountTabs<Value>({ tabs, value, onChange }: Props<Value>) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="shrink-0 grow-0"
+      contentContainerClassName="grow"
+    >
+      <View role="tablist" className="grow flex-row border-b border-line">
+        {tabs.map(({ value: own, label, count }) => {
+          const isSelected = own === value;
+          return (
+            <Pressable
+              key={label}
+              role="tab"
+              aria-label={count === undefined ? label : `${label}, ${count}`}
+              aria-selected={isSelected}
+              onPress={() => onChange(own)}
+              className={joinClasses(
+                'min-h-12 grow flex-row items-center justify-center gap-1 border-b-2 px-1',
+                isSelected ? 'border-accent-ink' : 'border-transparent',
+                PRESSED,
+              )}
+            >
+              <Text weight="semibold" tone={isSelected ? 'ink' : 'muted'}>
+                {label}
+              </Text>
+              {count !== undefined && (
+                <Text variant="caption" weight="semibold" tone={isSelected ? 'accent' : 'muted'}>
+                  {count}
+                </Text>
+              )}
+            </Pressable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,59 @@
+import { useEffect, useId } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { describeFailure } from '@/api/failures';
+import { Callout, type CalloutProps } from './Callout';
+
+const SHOWN_MS = 4000;
+const SHOWN_WITH_ACTION_MS = 8000;
+
+type ToastOptions = Pick<CalloutProps, 'tone' | 'icon' | 'action'>;
+
+const useToasts = create<{ toast?: CalloutProps; outlets: string[] }>(() => ({ outlets: [] }));
+const dismiss = () => useToasts.setState({ toast: undefined });
+
+export function showToast(message: string, options: ToastOptions = {}): void {
+  useToasts.setState({ toast: { message, tone: 'accent', ...options } });
+  // VoiceOver has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+}
+
+export const showFailure = (error: unknown): void => showToast(describeFailure(error), { tone: 'danger' });
+
+/** The app has one outlet and each open sheet another. The newest draws the toast, so that no sheet covers it. */
+export function ToastOutlet() {
+  const id = useId();
+  const insets = useSafeAreaInsets();
+  const toast = useToasts((state) => (state.outlets.at(-1) === id ? state.toast : undefined));
+
+  useEffect(() => {
+    useToasts.setState(({ outlets }) => ({ outlets: [...outlets, id] }));
+    return () => useToasts.setState(({ outlets }) => ({ outlets: outlets.filter((other) => other !== id) }));
+  }, [id]);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(dismiss, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { action } = toast;
+  const act = () => {
+    dismiss();
+    action?.onPress();
+  };
+  return (
+    <View
+      className="absolute inset-x-4 items-center"
+      style={{ top: insets.top + 8, pointerEvents: action ? 'auto' : 'none' }}
+    >
+      <Callout
+        {...toast}
+        action={action && { ...action, onPress: act }}
+        className="w-full max-w-lg shadow-lg"
+      />
+    </View>
+  );
+}

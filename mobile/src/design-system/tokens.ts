@@ -1,0 +1,7 @@
+/** The palette's colours that text and icons may take. */
+export type Tone =
+  'ink' | 'secondary' | 'muted' | 'accent' | 'onAccent' | 'info' | 'warning' | 'danger' | 'violet';
+
+export const TAB_BAR_HEIGHT = 76;
+export const POST_BUTTON_RISE = 18;
+export const GUTTER = 20;
