@@ -1,0 +1,19 @@
+import type { Command } from 'commander';
+import { readSettings } from '../settings';
+
+async function serve({ demo = false }) {
+  const settings = readSettings(process.env, { demo });
+  const { startServer } = await import('../server');
+  const server = await startServer(settings);
+  server.jobs.start();
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
+  console.log(`Local Gigs is running at ${server.url}`);
+}
+
+export function addServeCommand(program: Command): void {
+  program
+    .command('serve')
+    .description('serve the API and the web app')
+    .option('--demo', 'use a separate data folder filled with invented listings')
+    .action(serve);
+}

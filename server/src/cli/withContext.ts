@@ -1,0 +1,13 @@
+import { openContext } from '../context';
+import type { Context } from '../context';
+import { readSettings } from '../settings';
+
+/** Opens the store that the settings name for the length of one command. */
+export async function withContext(command: (context: Context) => Promise<void>): Promise<void> {
+  const context = await openContext(readSettings(process.env));
+  try {
+    await command(context);
+  } finally {
+    await context.close();
+  }
+}

@@ -1,0 +1,57 @@
+import { PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Engine } from './engine';
+
+const WRITE_LOCK = 0x67696773;
+const CHANNEL = 'local_gigs_write';
+const CONNECT_TIMEOUT_MS = 5000;
+const RELISTEN_MS = 1000;
+const READERS = 10;
+
+// A lost connection also fails the query that was using it, and that is where it is reported.
+const reportedElsewhere = () => undefined;
+
+export function postgresEngine(connectionString: string): Engine {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const config = { connectionString, types, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
+
+  function pooled(options: pg.PoolConfig) {
+    const pool = new pg.Pool({ ...config, ...options });
+    pool.on('error', reportedElsewhere).on('connect', (client) => client.on('error', reportedElsewhere));
+    return new PostgresDialect({ pool });
+  }
+
+  function watchOthers(onWrite: () => void) {
+    let listener: pg.Client | undefined;
+    function listen() {
+      if (listener) return;
+      const client = (listener = new pg.Client(config));
+      const drop = () => {
+        if (listener === client) listener = undefined;
+        void client.end();
+      };
+      client.on('notification', onWrite).on('error', drop);
+      // Writes made while nobody listened are caught up at once.
+      client
+        .connect()
+        .then(() => client.query(`listen ${CHANNEL}`))
+        .then(onWrite, drop);
+    }
+    listen();
+    const timer = setInterval(listen, RELISTEN_MS);
+    return () => {
+      clearInterval(timer);
+      void listener?.end();
+    };
+  }
+
+  return {
+    name: 'postgres',
+    reader: pooled({ max: READERS }),
+    writer: pooled({ max: 1 }),
+    begin: `begin; select pg_advisory_xact_lock(${WRITE_LOCK})`,
+    commit: `notify ${CHANNEL}; commit`,
+    watchOthers,
+  };
+}

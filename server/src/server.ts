@@ -1,0 +1,26 @@
+import { buildApp } from './app';
+import { openContext } from './context';
+import { createJobRunner } from './jobs';
+import type { Settings } from './settings';
+import { followZoneRules } from './shows/zoneRules';
+import { ALL_JOBS } from './subjects';
+
+export async function startServer(settings: Settings, given?: Parameters<typeof openContext>[1]) {
+  const context = await openContext(settings, given);
+  const jobs = createJobRunner(context, ALL_JOBS);
+  const api = await buildApp(context);
+
+  async function stop() {
+    await Promise.all([api.close(), jobs.stop()]);
+    await context.close();
+  }
+
+  try {
+    await followZoneRules(context);
+    const url = await api.listen({ host: settings.host, port: settings.port });
+    return { url, api, context, jobs, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}

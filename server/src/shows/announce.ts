@@ -1,0 +1,77 @@
+import { phaseOf } from '@contract/nights';
+import { hostOf } from '@contract/shows';
+import { findUsers } from '../accounts/users';
+import type { Work } from '../context';
+import { sendNotice } from '../notices/send';
+import type { ShowWrite } from './save';
+import type { StoredShow } from './storedShow';
+
+function newsForAttendees(before: StoredShow, after: StoredShow): string | undefined {
+  if (after.cancelled) return before.cancelled ? undefined : 'Show cancelled';
+  const differs = (...fields: (keyof StoredShow)[]) => fields.some((field) => before[field] !== after[field]);
+  const changed = [
+    ...(differs('startsAtLocal', 'endsAtLocal', 'timeTba') ? ['time changed'] : []),
+    ...(differs('address', 'lat', 'lng') ? ['address changed'] : []),
+  ];
+  return changed.length > 0 ? `Show updated: ${changed.join(', ')}` : undefined;
+}
+
+async function announceEdit(work: Work, before: StoredShow, after: StoredShow) {
+  if (after.hidden !== before.hidden) {
+    const message = after.hidden ? 'Your show was hidden after being reported' : 'Your show is visible again';
+    await sendNotice(work, [after.ownerId], { showId: after.id, message });
+  }
+
+  const message = newsForAttendees(before, after);
+  if (!message || after.rsvpCount === 0 || phaseOf(after, work.now()) === 'past') return;
+  const rsvps = await work.db.selectFrom('rsvps').select('userId').where('showId', '=', after.id).execute();
+  await sendNotice(
+    work,
+    rsvps.map(({ userId }) => userId),
+    { showId: after.id, message },
+  );
+}
+
+/** Whose followers hear of a write: a new show's owner, or the venue that has just put it on its calendar. */
+function presenterOf({ before, after }: ShowWrite): string | null {
+  if (!before) return after.ownerId;
+  const host = after && hostOf(after);
+  return host && host !== hostOf(before) && host !== before.ownerId ? host : null;
+}
+
+/** One message for each follower, however many shows there are. */
+async function tellFollowersOf(work: Work, presenterId: string, shows: StoredShow[]) {
+  const [first] = shows.toSorted((a, b) => a.startsAt - b.startsAt);
+  if (!first) return;
+  const followersOf = (id: string) =>
+    work.db.selectFrom('follows').select('followerId').where('followeeId', '=', id);
+  const followers = await followersOf(presenterId)
+    .$if(presenterId !== first.ownerId, (all) => all.except(followersOf(first.ownerId)))
+    .execute();
+  const presenter = followers.length > 0 && (await findUsers(work, [presenterId])).get(presenterId);
+  if (!presenter) return;
+
+  const news = shows.length === 1 ? `a new show: ${first.title}` : `${shows.length} new shows`;
+  await sendNotice(
+    work,
+    followers.map(({ followerId }) => followerId),
+    {
+      showId: first.id,
+      message: `${presenter.displayName} posted ${news}`,
+    },
+  );
+}
+
+export async function announce(work: Work, writes: ShowWrite[], tellFollowers: boolean): Promise<void> {
+  for (const { before, after } of writes) if (before && after) await announceEdit(work, before, after);
+  if (!tellFollowers) return;
+
+  for (const presenterId of new Set(writes.flatMap((write) => presenterOf(write) ?? []))) {
+    const shows = writes.flatMap((write) => (presenterOf(write) === presenterId && write.after) || []);
+    await tellFollowersOf(
+      work,
+      presenterId,
+      shows.filter((show) => !show.cancelled && !show.hidden),
+    );
+  }
+}

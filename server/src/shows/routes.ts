@@ -1,0 +1,51 @@
+import * as z from 'zod';
+import { idParamsSchema as params, textField } from '@contract/fields';
+import { newShowSchema, showEditSchema } from '@contract/showInput';
+import { showDetailSchema, showSchema } from '@contract/shows';
+import type { Routes } from '../http/api';
+import { detailOf } from './detail';
+import { cancelShow, deleteShow, editShow } from './editing';
+import { postShow } from './posting';
+import { requireShow } from './queries';
+import { toShow } from './storedShow';
+
+const headers = z.looseObject({ 'idempotency-key': textField('Idempotency-Key', 1, 200).optional() });
+
+export const showRoutes: Routes = (api, context) => {
+  api.post(
+    '/shows',
+    { schema: { summary: 'Post a show', headers, body: newShowSchema, response: { 201: showSchema } } },
+    async ({ viewer, body, headers }, reply) => {
+      const show = await context.write((work) => postShow(work, viewer, body, headers['idempotency-key']));
+      return reply.code(201).send(toShow(show));
+    },
+  );
+
+  api.get(
+    '/shows/:id',
+    { schema: { summary: 'A show, with its accounts', params, response: { 200: showDetailSchema } } },
+    async ({ viewer, params }) => detailOf(context, viewer, await requireShow(context, viewer, params.id)),
+  );
+
+  api.patch(
+    '/shows/:id',
+    { schema: { summary: 'Edit a show', params, body: showEditSchema, response: { 200: showSchema } } },
+    async ({ viewer, params, body }) =>
+      toShow(await context.write((work) => editShow(work, viewer, params.id, body))),
+  );
+
+  api.post(
+    '/shows/:id/cancel',
+    { schema: { summary: 'Cancel a show', params, response: { 200: showSchema } } },
+    async ({ viewer, params }) => toShow(await context.write((work) => cancelShow(work, viewer, params.id))),
+  );
+
+  api.delete(
+    '/shows/:id',
+    { schema: { summary: 'Delete a show that has no RSVPs', params } },
+    async ({ viewer, params }, reply) => {
+      await context.write((work) => deleteShow(work, viewer, params.id));
+      return reply.code(204).send();
+    },
+  );
+};
