@@ -1,0 +1,73 @@
+import { createHash } from 'node:crypto';
+import { rgbaToThumbHash } from 'thumbhash';
+import type { Media } from '@contract/media';
+import type { Scope, Work } from '../context';
+import { batchesOf } from '../db/batches';
+import { fullUrlOf, letteredIdOf, letteredUrl, mediaOf } from './addresses';
+import { isKept, keepPicture } from './files';
+import { FLYER, INK_SETS, designOf } from './lettering/design';
+import type { MediaRow } from './tables';
+
+function plainPlaceholder(colour: string) {
+  const pixels = Buffer.from(`${colour.slice(1)}FF`.repeat(16 * 20), 'hex');
+  return Buffer.from(rgbaToThumbHash(16, 20, pixels)).toString('base64');
+}
+
+const PLACEHOLDERS = new Map(INK_SETS.map((inks) => [inks, plainPlaceholder(inks.ground)]));
+
+function rowFor(title: string, look: number, now: number): MediaRow & { title: string } {
+  const id = createHash('sha256').update(`${look} ${title}`).digest('hex').slice(0, 32);
+  const placeholder = PLACEHOLDERS.get(designOf(id).inks) ?? null;
+  return {
+    url: letteredUrl(id),
+    ownerId: null,
+    kind: 'image',
+    placeholder,
+    ...FLYER,
+    title,
+    unusedSince: now,
+  };
+}
+
+/** A flyer for each title. Only its row is written here; the picture is drawn when it is first asked for. */
+export async function letteredFlyers(work: Work, titles: string[], look = 0): Promise<Map<string, Media>> {
+  const flyers = new Map<string, Media>();
+  const now = work.now();
+  for await (const batch of batchesOf([...new Set(titles)])) {
+    const rows = batch.map((title) => rowFor(title, look, now));
+    await work.db
+      .insertInto('media')
+      .values(rows)
+      .onConflict((known) =>
+        known.column('url').doUpdateSet({ unusedSince: now }).where('media.unusedSince', 'is not', null),
+      )
+      .execute();
+    for (const row of rows) flyers.set(row.title, mediaOf(row));
+  }
+  return flyers;
+}
+
+async function draw({ db, settings }: Scope, url: string) {
+  const row = await db.selectFrom('media').select('title').where('url', '=', url).executeTakeFirst();
+  if (!row?.title) return;
+  const [{ drawPoster }, { pictureOfDrawing }] = await Promise.all([
+    import('./lettering/poster'),
+    import('./pictures'),
+  ]);
+  await keepPicture(settings.mediaDir, url, await pictureOfDrawing(drawPoster(letteredIdOf(url), row.title)));
+}
+
+/** Gives a function that makes sure of a lettered flyer's files. Requests that come together share one drawing. */
+export function createFlyerPress(scope: Scope): (url: string) => Promise<void> {
+  const underWay = new Map<string, Promise<void>>();
+  return async (wanted) => {
+    if (await isKept(scope.settings.mediaDir, wanted)) return;
+    const url = fullUrlOf(wanted);
+    if (!underWay.has(url))
+      underWay.set(
+        url,
+        draw(scope, url).finally(() => underWay.delete(url)),
+      );
+    await underWay.get(url);
+  };
+}

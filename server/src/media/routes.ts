@@ -1,0 +1,93 @@
+import { createWriteStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
+import multipart from '@fastify/multipart';
+import staticFiles from '@fastify/static';
+import type { FastifyRequest } from 'fastify';
+import * as z from 'zod';
+import { letteringSchema } from '@contract/lettering';
+import { MEDIA_LIMITS, OVER_EVERY_LIMIT, mediaSchema } from '@contract/media';
+import type { Routes } from '../http/api';
+import { invalid, notFound } from '../http/failure';
+import { isLettered, isMediaUrl, mediaUrl } from './addresses';
+import { storedName, withScratchFile } from './files';
+import { createFlyerPress, letteredFlyers } from './letteredFlyers';
+import { tooLarge } from './refusals';
+import { storeUpload } from './uploads';
+
+const LARGEST_FILE = MEDIA_LIMITS.bytes.video;
+const FORM_OVERHEAD = 64 * 1024;
+
+// A file never changes under its name, and a browser must never run one as a page.
+const FILE_HEADERS = {
+  'cache-control': 'public, max-age=31536000, immutable',
+  'x-content-type-options': 'nosniff',
+  'content-security-policy': "default-src 'none'; sandbox",
+  'cross-origin-resource-policy': 'cross-origin',
+};
+
+/** A fault of the disk is the server's. Any other means that the form arrived broken. */
+function blameSender(error: Error): never {
+  throw 'syscall' in error
+    ? error
+    : invalid({ file: 'The upload was cut off or is not a valid multipart form' });
+}
+
+async function receiveFile(request: FastifyRequest, path: string) {
+  if (Number(request.headers['content-length']) > LARGEST_FILE + FORM_OVERHEAD)
+    throw tooLarge(OVER_EVERY_LIMIT);
+  const part = request.isMultipart() ? await request.file().catch(blameSender) : undefined;
+  if (part?.fieldname !== 'file')
+    throw invalid({ file: 'Send the file in a multipart form, as the field "file"' });
+  await pipeline(part.file, createWriteStream(path)).catch(blameSender);
+  if (part.file.truncated) throw tooLarge(OVER_EVERY_LIMIT);
+}
+
+export const mediaRoutes: Routes = async (api, context) => {
+  const { mediaDir } = context.settings;
+  const ensureDrawn = createFlyerPress(context);
+  await api.register(multipart, { limits: { fileSize: LARGEST_FILE, fields: 10, fieldSize: 1024 } });
+  await api.register(staticFiles, { root: mediaDir, serve: false, cacheControl: false });
+
+  api.post(
+    '/media',
+    {
+      schema: {
+        summary: 'Upload an image or a video, as the multipart field "file"',
+        response: { 201: mediaSchema },
+      },
+    },
+    async (request, reply) => {
+      const media = await withScratchFile(mediaDir, async (path) => {
+        await receiveFile(request, path);
+        return storeUpload(context, request.viewer.id, path);
+      });
+      return reply.code(201).send(media);
+    },
+  );
+
+  api.post(
+    '/media/lettered',
+    {
+      schema: { summary: 'Make a flyer from a title', body: letteringSchema, response: { 201: mediaSchema } },
+    },
+    async ({ body: { title, look } }, reply) => {
+      const flyer = (await context.write((work) => letteredFlyers(work, [title], look))).get(title);
+      if (!flyer) throw notFound('flyer');
+      return reply.code(201).send(flyer);
+    },
+  );
+
+  api.get(
+    '/media/:name',
+    {
+      config: { access: 'public' },
+      schema: { summary: 'A stored file', params: z.object({ name: z.string() }) },
+    },
+    async ({ params }, reply) => {
+      const url = mediaUrl(params.name);
+      if (!isMediaUrl(url)) throw notFound('file');
+      if (isLettered(url)) await ensureDrawn(url);
+      return reply.headers(FILE_HEADERS).sendFile(storedName(url));
+    },
+  );
+};
