@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** What a column of a gig sheet can hold. */
 export const sheetFieldSchema = z.enum([

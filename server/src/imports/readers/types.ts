@@ -15,6 +15,8 @@ export interface ReadOptions {
 
 /** As the file gives it: any part may be missing. */
 export interface ListedPlace {
+  /** The whole location, where the parts below had to be guessed from one text. */
+  text?: string | undefined;
   venue?: string | undefined;
   /** The street and number. */
   address?: string | undefined;

@@ -1,0 +1,74 @@
+import { plainLine } from './text';
+import type { ListedPlace } from './types';
+
+const NUMBER_FIRST = /^\d+[a-z]?(?:[-–/]\d+)? +\S/i;
+const NUMBER_LAST = /\p{L}\.? \d{1,4}[a-z]?$/iu;
+const STREET_WORD = /\S (?:st|street|rd|road|ave|avenue|blvd|boulevard|lane|drive|hwy|highway)\.?$/i;
+const POSTCODE =
+  /\b(?:\d{4} ?[A-Z]{2}(?= )|\d{4,6}(?:-\d{3,4})?|[A-Z]\d[A-Z] ?\d[A-Z]\d|[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2})\b/g;
+const REGION_CODE = /^[A-Z]{2,3}$/;
+const NOWHERE = /^(?:n\/?a|tb[acd]|none|unknown|https?:\S+|[^\p{L}\d]*)$/iu;
+
+/** A cell's text, unless it only says that there is nothing to say. */
+export const stated = (text: string): string | undefined => (NOWHERE.test(text) ? undefined : text);
+
+const withoutPostcode = (part: string) => part.replace(POSTCODE, '').trim();
+
+function streetIndex(parts: string[], venueIsKnown: boolean): number {
+  const isStreet = (part: string, index: number) =>
+    STREET_WORD.test(part) ||
+    (NUMBER_FIRST.test(part) && !/^\d{4,5} \S+$/.test(part)) ||
+    (NUMBER_LAST.test(part) &&
+      (index > 0 ? index < parts.length - 1 : venueIsKnown) &&
+      !/^[A-Z]{2,3} /.test(part));
+  // A name can look like a street ("40 Watt Club"), so the first part is the last resort.
+  const later = parts.findIndex((part, index) => (index > 0 || venueIsKnown) && isStreet(part, index));
+  return later < 0 && parts.length > 1 && isStreet(parts[0] ?? '', 0) ? 0 : later;
+}
+
+function readArea(parts: string[]): ListedPlace {
+  const [first, ...wider] = parts
+    .map(withoutPostcode)
+    .filter((part) => part && !/^(?:suite|unit|#)/i.test(part));
+  const [town, region, country] = [...(first?.split(/ (?=[A-Z]{2,3}$)(?<=\p{Ll} )/u) ?? []), ...wider];
+  return { town, region, country };
+}
+
+/** Parts "The Cave, 452 W Franklin St, Chapel Hill, NC 27516" and its shorter forms. */
+export function splitLocation(source: string, venueIsKnown = false): ListedPlace {
+  const text = stated(plainLine(source.replace(/\n/g, ', ')));
+  if (!text) return {};
+  const parts = text.split(/ ?, ?|(?:^| )[-@] (?=\d)/).filter(Boolean);
+  const street = streetIndex(parts, venueIsKnown);
+  if (street >= 0) {
+    const venue = parts.slice(0, street).join(', ') || undefined;
+    return { text, venue, address: parts[street], ...readArea(parts.slice(street + 1)) };
+  }
+  const [venue = text, ...area] = parts;
+  if (venueIsKnown || REGION_CODE.test(withoutPostcode(area[0] ?? ''))) return { text, ...readArea(parts) };
+  return {
+    text,
+    venue,
+    ...readArea(
+      area.length > 0
+        ? area
+        : venue
+            .split(/ [-–] /)
+            .slice(1)
+            .slice(-1),
+    ),
+  };
+}
+
+/** Exporters write 0, 0 for a place that they could not find. */
+export function coordinatesOf(latText = '', lngText = ''): ListedPlace {
+  const [lat = NaN, lng = NaN] = [latText, lngText].map((text) => parseFloat(text.replace(',', '.')));
+  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0) ? { lat, lng } : {};
+}
+
+/** From a `geo:` or map link. Google's has the pin after `!3d`, and the middle of the view after `@`. */
+export function coordinatesInLink(link: string): ListedPlace {
+  const found =
+    /!3d(-?\d+\.\d+)!4d(-?\d+\.\d+)/.exec(link) ?? /(?:geo:|[@=])(-?\d+\.\d+),(-?\d+\.\d+)/.exec(link);
+  return found ? coordinatesOf(found[1], found[2]) : {};
+}

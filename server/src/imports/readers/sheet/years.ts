@@ -1,0 +1,66 @@
+import { DAY_MS } from '@contract/time';
+import type { WrittenDate } from './writtenDates';
+
+interface Undated {
+  date: WrittenDate;
+  headingYear: number | undefined;
+}
+
+/** A date in a run of rows, with the number of New Years between the run's first row and it. */
+interface Step extends Undated {
+  turns: number;
+}
+
+// A sheet lists what is coming: a date three months back is as likely as one nine months on.
+const PAST_WEIGHT = 3;
+const OUT_OF_ORDER_MS = 32 * DAY_MS;
+
+const timeIn = (year: number, { date, turns }: Step) => Date.UTC(year + turns, date.month - 1, date.day);
+
+const wrongWeekdays = (run: Step[], year: number) =>
+  run.filter(
+    (step) =>
+      step.date.weekday !== undefined && new Date(timeIn(year, step)).getUTCDay() !== step.date.weekday,
+  ).length;
+
+/** The year of a run's first row: the one that its weekdays fit, then its heading's, then the nearest to now. */
+function firstYearOf(run: Step[], now: number): number {
+  const thisYear = new Date(now).getUTCFullYear();
+  const headed = run.filter((step) => step.headingYear !== undefined);
+  const middle = headed[Math.floor(headed.length / 2)];
+  const distance = (year: number) => {
+    const times = run.map((step) => timeIn(year, step));
+    const [first, last] = [times.reduce((a, b) => Math.min(a, b)), times.reduce((a, b) => Math.max(a, b))];
+    return Math.max(0, first - now, (now - last) * PAST_WEIGHT);
+  };
+  const nearby = [thisYear, thisYear + 1, thisYear - 1].sort((a, b) => distance(a) - distance(b));
+  const years = middle?.headingYear === undefined ? nearby : [middle.headingYear - middle.turns, ...nearby];
+  const wrong = years.map((year) => wrongWeekdays(run, year));
+  return years[wrong.indexOf(Math.min(...wrong))] ?? thisYear;
+}
+
+/** The rows as one run through the calendar, forwards or backwards, unless they are in no order. */
+function runOf(rows: Undated[]): Step[] | undefined {
+  const run: Step[] = [];
+  const directions = new Set<number>();
+  for (const row of rows) {
+    const previous = run.at(-1);
+    const step = { ...row, turns: previous?.turns ?? 0 };
+    const gap = () => timeIn(2000, step) - timeIn(2000, previous ?? step);
+    step.turns -= Math.round(gap() / (366 * DAY_MS));
+    if (Math.abs(gap()) > OUT_OF_ORDER_MS) directions.add(Math.sign(gap()));
+    run.push(step);
+  }
+  return directions.size > 1 ? undefined : run;
+}
+
+/** A year for each date that has none, so that a list that runs from November to February turns the year once. */
+export function inferYears(rows: Undated[], now: number): number[] {
+  const run = rows.length > 0 ? runOf(rows) : undefined;
+  if (run) {
+    const year = firstYearOf(run, now);
+    // A few wrong weekdays are slips of the pen. More mean that the rows are no single run after all.
+    if (wrongWeekdays(run, year) <= run.length / 3) return run.map(({ turns }) => year + turns);
+  }
+  return rows.map((row) => firstYearOf([{ ...row, turns: 0 }], now));
+}
