@@ -4,13 +4,17 @@ import * as z from 'zod';
 const PORT_MESSAGE = 'must be a whole number from 0 to 65535';
 const listOf = (text: string) => text.split(',').map((item) => item.trim());
 
-const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
+const addressOrRange = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must list IP addresses or ranges',
+);
+const addressList = z.string().transform(listOf).pipe(z.array(addressOrRange));
 
 const trustedProxies = z.union(
   [
     z.stringbool({ truthy: ['true'], falsy: ['false'] }).transform(Number),
     z.string().regex(/^\d$/).transform(Number),
-    z.string().transform(listOf).pipe(z.array(proxyAddress)),
+    addressList,
   ],
   'must be true, the number of proxies in front of the server, or their addresses',
 );
@@ -33,6 +37,7 @@ const environmentSchema = z.object({
     .url({ protocol: /^https?$/, error: 'must be an address such as https://gigs.example' })
     .optional(),
   TRUST_PROXY: trustedProxies.default(0),
+  FETCH_ALLOW: addressList.default([]),
   GOOGLE_CLIENT_IDS: z.string().transform(listOf).default([]),
   PLACES: z.literal('fixed', 'must be "fixed" or unset').optional(),
   RATE_LIMITS: z.enum(['on', 'off'], 'must be "on" or "off"').default('on'),
@@ -61,6 +66,7 @@ export function readSettings(environment: Environment, { demo = false } = {}) {
     databaseUrl: shared?.DATABASE_URL,
     publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ''),
     trustProxy: env.TRUST_PROXY,
+    fetchAllow: env.FETCH_ALLOW,
     googleClientIds: env.GOOGLE_CLIENT_IDS,
     fixedPlaces: env.PLACES === 'fixed',
     rateLimits: env.RATE_LIMITS === 'on',

@@ -29,7 +29,9 @@ export const webAppRoutes: Routes = async (api) => {
   await api.register(staticFiles, { root: builtFile('web'), serve: false, preCompressed: true });
 
   api.get('/', OPEN_TO_ALL, (_request, reply) => sendApp(reply));
-  api.get('/favicon.ico', OPEN_TO_ALL, (_request, reply) => reply.sendFile('favicon.ico'));
+  for (const file of ['favicon.ico', 'theme.js']) {
+    api.get(`/${file}`, OPEN_TO_ALL, (_request, reply) => reply.sendFile(file));
+  }
   for (const folder of HASHED_FOLDERS) {
     api.get<{ Params: { '*': string } }>(`/${folder}/*`, OPEN_TO_ALL, ({ params }, reply) =>
       reply.sendFile(`${folder}/${params['*']}`, { maxAge: '1y', immutable: true }),
