@@ -13,8 +13,6 @@ export const letteredUrl = (id: string): string => mediaUrl(`${id}${LETTERED_MAR
 export const letteredIdOf = (url: string): string =>
   url.slice(mediaUrl('').length, url.indexOf(LETTERED_MARK));
 
-export const isLettered = (url: string): boolean => url.includes(LETTERED_MARK);
-
 /** A picture is a JPEG, and its card-sized copy is the WebP of the same name. */
 export const cardUrlOf = (url: string): string => url.replace(/\.jpg$/, '.webp');
 export const fullUrlOf = (url: string): string => url.replace(/\.webp$/, '.jpg');
@@ -26,5 +24,5 @@ export const mediaOf = ({ url, kind, placeholder, width, height }: MediaRow): Me
   placeholder,
   width,
   height,
-  lettered: isLettered(url),
+  lettered: url.includes(LETTERED_MARK),
 });

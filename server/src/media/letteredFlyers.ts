@@ -4,7 +4,7 @@ import type { Media } from '@contract/media';
 import type { Scope, Work } from '../context';
 import { batchesOf } from '../db/batches';
 import { fullUrlOf, letteredIdOf, letteredUrl, mediaOf } from './addresses';
-import { isKept, keepPicture } from './files';
+import { keepPicture } from './files';
 import { FLYER, INK_SETS, designOf } from './lettering/design';
 import type { MediaRow } from './tables';
 
@@ -49,25 +49,22 @@ export async function letteredFlyers(work: Work, titles: string[], look = 0): Pr
 
 async function draw({ db, settings }: Scope, url: string) {
   const row = await db.selectFrom('media').select('title').where('url', '=', url).executeTakeFirst();
-  if (!row?.title) return;
+  if (!row?.title) return false;
   const [{ drawPoster }, { pictureOfDrawing }] = await Promise.all([
     import('./lettering/poster'),
     import('./pictures'),
   ]);
   await keepPicture(settings.mediaDir, url, await pictureOfDrawing(drawPoster(letteredIdOf(url), row.title)));
+  return true;
 }
 
-/** Gives a function that makes sure of a lettered flyer's files. Requests that come together share one drawing. */
-export function createFlyerPress(scope: Scope): (url: string) => Promise<void> {
-  const underWay = new Map<string, Promise<void>>();
-  return async (wanted) => {
-    if (await isKept(scope.settings.mediaDir, wanted)) return;
+/** Gives a function that draws the lettered flyer at an address, if there is one. Requests share a drawing. */
+export function createFlyerPress(scope: Scope): (url: string) => Promise<boolean> {
+  const underWay = new Map<string, Promise<boolean>>();
+  return (wanted) => {
     const url = fullUrlOf(wanted);
-    if (!underWay.has(url))
-      underWay.set(
-        url,
-        draw(scope, url).finally(() => underWay.delete(url)),
-      );
-    await underWay.get(url);
+    const drawing = underWay.get(url) ?? draw(scope, url).finally(() => underWay.delete(url));
+    underWay.set(url, drawing);
+    return drawing;
   };
 }

@@ -1,6 +1,5 @@
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
-import multipart from '@fastify/multipart';
 import staticFiles from '@fastify/static';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
@@ -8,8 +7,8 @@ import { letteringSchema } from '@contract/lettering';
 import { MEDIA_LIMITS, OVER_EVERY_LIMIT, mediaSchema } from '@contract/media';
 import type { Routes } from '../http/api';
 import { invalid, notFound } from '../http/failure';
-import { isLettered, isMediaUrl, mediaUrl } from './addresses';
-import { storedName, withScratchFile } from './files';
+import { isMediaUrl, mediaUrl } from './addresses';
+import { isKept, storedName, withScratchFile } from './files';
 import { createFlyerPress, letteredFlyers } from './letteredFlyers';
 import { tooLarge } from './refusals';
 import { storeUpload } from './uploads';
@@ -35,7 +34,8 @@ function blameSender(error: Error): never {
 async function receiveFile(request: FastifyRequest, path: string) {
   if (Number(request.headers['content-length']) > LARGEST_FILE + FORM_OVERHEAD)
     throw tooLarge(OVER_EVERY_LIMIT);
-  const part = request.isMultipart() ? await request.file().catch(blameSender) : undefined;
+  const limits = { fileSize: LARGEST_FILE };
+  const part = request.isMultipart() ? await request.file({ limits }).catch(blameSender) : undefined;
   if (part?.fieldname !== 'file')
     throw invalid({ file: 'Send the file in a multipart form, as the field "file"' });
   await pipeline(part.file, createWriteStream(path)).catch(blameSender);
@@ -44,8 +44,7 @@ async function receiveFile(request: FastifyRequest, path: string) {
 
 export const mediaRoutes: Routes = async (api, context) => {
   const { mediaDir } = context.settings;
-  const ensureDrawn = createFlyerPress(context);
-  await api.register(multipart, { limits: { fileSize: LARGEST_FILE, fields: 10, fieldSize: 1024 } });
+  const drawIfLettered = createFlyerPress(context);
   await api.register(staticFiles, { root: mediaDir, serve: false, cacheControl: false });
 
   api.post(
@@ -85,8 +84,8 @@ export const mediaRoutes: Routes = async (api, context) => {
     },
     async ({ params }, reply) => {
       const url = mediaUrl(params.name);
-      if (!isMediaUrl(url)) throw notFound('file');
-      if (isLettered(url)) await ensureDrawn(url);
+      const exists = isMediaUrl(url) && ((await isKept(mediaDir, url)) || (await drawIfLettered(url)));
+      if (!exists) throw notFound('file');
       return reply.headers(FILE_HEADERS).sendFile(storedName(url));
     },
   );

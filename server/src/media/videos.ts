@@ -3,6 +3,8 @@ import {
   Conversion,
   FilePathSource,
   Input,
+  LogLevel,
+  Logging,
   MP4,
   Mp4OutputFormat,
   Output,
@@ -23,6 +25,9 @@ interface Video {
 
 const damaged = () => invalid({ file: 'This video is damaged or cut off' });
 
+// Its warnings would be plain lines among the structured logs.
+Logging.level = LogLevel.Silent;
+
 /** Copies the picture and the sound into a new file. Tags and further tracks, where a position may be, stay behind. */
 async function repack(input: Input): Promise<Video> {
   const picture = await input.getPrimaryVideoTrack();
@@ -30,8 +35,10 @@ async function repack(input: Input): Promise<Video> {
     throw (await input.getPrimaryAudioTrack())
       ? unsupported('This file has sound but no picture')
       : damaged();
-  const seconds = (await input.computeDuration()) - Math.max(0, await input.getFirstTimestamp());
-  const problem = lengthProblem(seconds);
+  const end = await input.computeDuration();
+  const statedEnd = (await input.getDurationFromMetadata()) ?? end;
+  if (end < statedEnd - 1) throw damaged();
+  const problem = lengthProblem(end - Math.max(0, await input.getFirstTimestamp()));
   if (problem) throw invalid({ file: problem });
 
   // With its index first, a video plays before it has all arrived.
