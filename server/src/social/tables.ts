@@ -1,6 +1,8 @@
 interface ShowMarkRow {
   showId: string;
   userId: string;
+  /** A copy of the show's start, so that an index holds each profile tab in order. */
+  startsAt: number;
   createdAt: number;
 }
 

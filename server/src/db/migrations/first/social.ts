@@ -1,24 +1,19 @@
-import { belongsTo, required } from '../../migration';
+import { belongsTo, key, required } from '../../migration';
 import type { Migration } from '../../migration';
 
 export const createSocialTables: Migration = async (schema, { text, integer }) => {
-  await schema
-    .createTable('rsvps')
-    .addColumn('showId', text, belongsTo('shows.id'))
-    .addColumn('userId', text, belongsTo('users.id'))
-    .addColumn('createdAt', integer, required)
-    .addPrimaryKeyConstraint('rsvpsKey', ['userId', 'showId'])
-    .execute();
-  await schema.createIndex('rsvpsByShow').on('rsvps').columns(['showId', 'createdAt', 'userId']).execute();
-
-  await schema
-    .createTable('saves')
-    .addColumn('showId', text, belongsTo('shows.id'))
-    .addColumn('userId', text, belongsTo('users.id'))
-    .addColumn('createdAt', integer, required)
-    .addPrimaryKeyConstraint('savesKey', ['userId', 'showId'])
-    .execute();
-  await schema.createIndex('savesByShow').on('saves').columns(['showId']).execute();
+  for (const marks of ['rsvps', 'saves']) {
+    await schema
+      .createTable(marks)
+      .addColumn('showId', text, belongsTo('shows.id'))
+      .addColumn('userId', text, belongsTo('users.id'))
+      .addColumn('startsAt', integer, required)
+      .addColumn('createdAt', integer, required)
+      .addPrimaryKeyConstraint(`${marks}Key`, ['userId', 'showId'])
+      .execute();
+    await schema.createIndex(`${marks}ByShow`).on(marks).columns(['showId', 'createdAt', 'userId']).execute();
+    await schema.createIndex(`${marks}ByUser`).on(marks).columns(['userId', 'startsAt', 'showId']).execute();
+  }
 
   await schema
     .createTable('follows')
@@ -28,4 +23,20 @@ export const createSocialTables: Migration = async (schema, { text, integer }) =
     .addPrimaryKeyConstraint('followsKey', ['followerId', 'followeeId'])
     .execute();
   await schema.createIndex('followsByFollowee').on('follows').columns(['followeeId', 'followerId']).execute();
+
+  await schema
+    .createTable('reports')
+    .addColumn('id', text, key)
+    .addColumn('caseId', text, required)
+    .addColumn('reporterId', text, required)
+    .addColumn('targetType', text, required)
+    .addColumn('targetId', text, required)
+    .addColumn('reason', text, required)
+    .addColumn('note', text, required)
+    .addColumn('status', text, required)
+    .addColumn('createdAt', integer, required)
+    .addUniqueConstraint('reportsOnce', ['reporterId', 'targetId'])
+    .execute();
+  await schema.createIndex('reportsByTarget').on('reports').columns(['targetId', 'status']).execute();
+  await schema.createIndex('reportsInQueue').on('reports').columns(['status', 'caseId', 'id']).execute();
 };
