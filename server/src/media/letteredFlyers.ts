@@ -29,22 +29,29 @@ function rowFor(title: string, look: number, now: number): MediaRow & { title: s
   };
 }
 
-/** A flyer for each title. Only its row is written here; the picture is drawn when it is first asked for. */
-export async function letteredFlyers(work: Work, titles: string[], look = 0): Promise<Map<string, Media>> {
-  const flyers = new Map<string, Media>();
-  const now = work.now();
-  for await (const batch of batchesOf([...new Set(titles)])) {
-    const rows = batch.map((title) => rowFor(title, look, now));
-    await work.db
+/** Only rows are written here; a picture is drawn when it is first asked for. */
+async function record({ db, now }: Work, rows: MediaRow[]) {
+  for await (const batch of batchesOf(rows)) {
+    await db
       .insertInto('media')
-      .values(rows)
+      .values(batch)
       .onConflict((known) =>
-        known.column('url').doUpdateSet({ unusedSince: now }).where('media.unusedSince', 'is not', null),
+        known.column('url').doUpdateSet({ unusedSince: now() }).where('media.unusedSince', 'is not', null),
       )
       .execute();
-    for (const row of rows) flyers.set(row.title, mediaOf(row));
   }
-  return flyers;
+}
+
+export async function letteredFlyer(work: Work, title: string, look = 0): Promise<Media> {
+  const row = rowFor(title, look, work.now());
+  await record(work, [row]);
+  return mediaOf(row);
+}
+
+export async function letteredFlyers(work: Work, titles: string[]): Promise<Map<string, Media>> {
+  const rows = [...new Set(titles)].map((title) => rowFor(title, 0, work.now()));
+  await record(work, rows);
+  return new Map(rows.map((row) => [row.title, mediaOf(row)]));
 }
 
 async function draw({ db, settings }: Scope, url: string) {

@@ -9,7 +9,7 @@ import type { Routes } from '../http/api';
 import { invalid, notFound } from '../http/failure';
 import { isMediaUrl, mediaUrl } from './addresses';
 import { isKept, storedName, withScratchFile } from './files';
-import { createFlyerPress, letteredFlyers } from './letteredFlyers';
+import { createFlyerPress, letteredFlyer } from './letteredFlyers';
 import { tooLarge } from './refusals';
 import { storeUpload } from './uploads';
 
@@ -70,8 +70,7 @@ export const mediaRoutes: Routes = async (api, context) => {
       schema: { summary: 'Make a flyer from a title', body: letteringSchema, response: { 201: mediaSchema } },
     },
     async ({ body: { title, look } }, reply) => {
-      const flyer = (await context.write((work) => letteredFlyers(work, [title], look))).get(title);
-      if (!flyer) throw notFound('flyer');
+      const flyer = await context.write((work) => letteredFlyer(work, title, look));
       return reply.code(201).send(flyer);
     },
   );

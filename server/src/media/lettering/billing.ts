@@ -1,5 +1,6 @@
 import anyAscii from 'any-ascii';
-import type { Chance, Inks } from './design';
+import type { Chance } from '../../chance';
+import type { Inks } from './design';
 import { FACES } from './faces';
 import { filled } from './shapes';
 import { typeset } from './typeset';

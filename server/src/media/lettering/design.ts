@@ -1,3 +1,6 @@
+import { chanceFrom, pickFrom } from '../../chance';
+import type { Chance } from '../../chance';
+
 export const FLYER = { width: 1080, height: 1350 } as const;
 
 /** `ink` and `loud` can be read on `ground`; `warm` and `cool` are only for shapes. */
@@ -34,20 +37,6 @@ export const INK_SETS = [
   inks('#101010', '#FAFAF2', '#E4F533', '#FF3E8E', '#4A4AE8'),
   inks('#CDBDF7', '#1E1238', '#B3154F', '#FFE066', '#5A35C8'),
 ] as const;
-
-/** Gives numbers from 0 up to 1, the same ones for the same flyer. */
-export type Chance = () => number;
-
-function chanceFrom(seed: number): Chance {
-  let state = seed;
-  return () => {
-    state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
-    return state / 2 ** 32;
-  };
-}
-
-export const pickFrom = <T>(chance: Chance, choices: readonly [T, ...T[]]): T =>
-  choices[Math.floor(chance() * choices.length)] ?? choices[0];
 
 /** A flyer's id decides its look, so its colours are known before it is drawn. */
 export function designOf(id: string): { inks: Inks; chance: Chance } {

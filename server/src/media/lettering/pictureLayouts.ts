@@ -1,6 +1,7 @@
+import { pickFrom } from '../../chance';
 import { caption } from './billing';
 import type { Layout } from './billing';
-import { FLYER, pickFrom } from './design';
+import { FLYER } from './design';
 import { FACES } from './faces';
 import {
   MIDDLE,

@@ -1,5 +1,6 @@
+import { pickFrom } from '../../chance';
 import { billingOf } from './billing';
-import { FLYER, designOf, pickFrom } from './design';
+import { FLYER, designOf } from './design';
 import { INSTRUMENT_LAYOUTS } from './instrumentLayouts';
 import { PICTURE_LAYOUTS } from './pictureLayouts';
 import { between, filled, rect } from './shapes';
