@@ -1,0 +1,40 @@
+import { lengthProblem, type Media, sizeProblem } from '@contract/media';
+import { type ImagePickerAsset, launchImageLibraryAsync, VideoExportPreset } from 'expo-image-picker';
+import { RequestFailure } from '@/api/failures';
+import type { LocalFile } from './appendFile';
+import { readAsset } from './readAsset';
+
+export interface PickedMedia extends LocalFile {
+  kind: Media['kind'];
+}
+
+/** The refusal that the server would give, without the wait for an upload. */
+const unfit = (message: string) => new RequestFailure(422, 'unfit_file', message);
+
+function unreadable(): never {
+  throw unfit('That file could not be opened. Choose another.');
+}
+
+async function prepare(asset: ImagePickerAsset, kind: Media['kind']): Promise<PickedMedia> {
+  if ((asset.type === 'video') !== (kind === 'video'))
+    throw unfit(`Choose ${kind === 'video' ? 'a video' : 'an image'}`);
+  const { uri, bytes = 0, seconds = 0 } = await readAsset(asset).catch(unreadable);
+  const problem = sizeProblem(kind, bytes) ?? lengthProblem(seconds);
+  if (problem) throw unfit(problem);
+  return { kind, uri, name: kind, mimeType: 'application/octet-stream' };
+}
+
+/** Opens the system's photo picker, which needs no permission. Gives nothing if the user backs out. */
+export async function pickMedia(kind: Media['kind'], atMost = 1): Promise<PickedMedia[]> {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: kind === 'video' ? 'videos' : 'images',
+    allowsMultipleSelection: atMost > 1,
+    selectionLimit: atMost,
+    // A minute from an iPhone's camera is over the size limit, in an encoding that many Android phones lack.
+    videoExportPreset: VideoExportPreset.H264_960x540,
+  }).catch(unreadable);
+
+  const picked: PickedMedia[] = [];
+  for (const asset of assets?.slice(0, atMost) ?? []) picked.push(await prepare(asset, kind));
+  return picked;
+}
