@@ -1,4 +1,5 @@
 import type { Coordinates } from '@contract/geo';
+import { type Place, townName } from '@contract/places';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -29,3 +30,15 @@ export const useOriginStore = create<OriginState>()(
 export const setOrigin = (origin: Origin): void => {
   useOriginStore.setState({ origin });
 };
+
+/** An origin named after a town: at its centre, or at another point in it. */
+export const originAt = (
+  { town, timeZone, ...centre }: Place,
+  { lat, lng }: Coordinates = centre,
+): Origin => ({
+  mode: 'city',
+  label: townName(town),
+  lat,
+  lng,
+  timeZone,
+});

@@ -77,11 +77,14 @@ function readingsOf(typed: TypedWord[]): Reading[] {
 function scoreOf(place: Place, typed: TypedWord[], reading: Reading, { near, ending }: AddressSearch) {
   const key = ` ${keyOf(`${place.label} ${place.town}`)}`;
   const town = ending?.towns.find((candidate) => liesIn(candidate, place));
+  const streetAt = typed.findIndex(({ word }, index) => index >= reading.start && !hasDigit(word));
   const unsaid = typed.slice(reading.start, town && ending?.firstWord).filter(({ word }, index) => {
     const isLast = reading.start + index === typed.length - 1;
     return !(isLast ? beginningsOf(word) : [shortForm(word)]).some((form) => key.includes(` ${form}`));
   });
-  if (unsaid.some(({ word }) => !hasDigit(word) && !UNIT_WORDS.has(word))) return undefined;
+  const isAside = (extra: TypedWord) =>
+    streetAt >= 0 && typed.indexOf(extra) > streetAt && (hasDigit(extra.word) || UNIT_WORDS.has(extra.word));
+  if (!unsaid.every(isAside)) return undefined;
   if (!key.includes(` ${keyOf(reading.number)}`)) return undefined;
 
   const kind = place.kind === 'town' || place.kind === 'typed' ? 'street' : place.kind;

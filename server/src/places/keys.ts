@@ -32,7 +32,10 @@ export const keyOfWords = (words: string[]): string =>
     return short ? `${key}${short} ` : key;
   }, '');
 
-export const keyOf = (text: string): string => keyOfWords(searchWords(text));
+/** A full stop parts "St.Louis" and "Oranienstr.25", but not "N.Y.". */
+export const placeWords = (text: string): string[] => searchWords(text.replace(/(?<=\p{L}{2})\./gu, ' '));
+
+export const keyOf = (text: string): string => keyOfWords(placeWords(text));
 
 /** How a key can go on where this word was typed last, perhaps in part: "stre" may become "street", which is "st ". */
 export function beginningsOf(partWord: string): string[] {
@@ -51,6 +54,3 @@ export function keyPrefixes(words: string[]): string[] {
     .map((beginning) => finished + beginning)
     .filter(Boolean);
 }
-
-/** The end of the range of keys that have this prefix. */
-export const pastPrefix = (prefix: string): string => `${prefix}\u{10ffff}`;

@@ -1,9 +1,8 @@
 import type { Coordinates } from '@contract/geo';
 import type { Place, PlaceQuery } from '@contract/places';
-import { searchWords } from '@contract/text';
 import type { Scope } from '../context';
 import { searchAddresses } from './addressSearch';
-import { hasDigit, keyOf } from './keys';
+import { hasDigit, isStreetType, keyOf, placeWords } from './keys';
 import { bestFirst } from './ranking';
 import { liesIn, townAt } from './towns/locate';
 import type { Town, Towns } from './towns/queries';
@@ -36,7 +35,7 @@ export async function suggestPlaces(
 ): Promise<Place[]> {
   const { towns } = scope.gazetteer;
   const near = lat === undefined || lng === undefined ? undefined : { lat, lng };
-  const words = searchWords(text);
+  const words = placeWords(text);
   const namedTowns = searchTowns(towns, words, { near }).slice(0, MOST_SUGGESTIONS);
   if (townsOnly || words.length === 0) return namedTowns.map(townCentre);
 
@@ -46,11 +45,15 @@ export async function suggestPlaces(
     .sort(bestFirst)
     .slice(0, MOST_SUGGESTIONS)
     .map(({ place }) => place);
-  if (namedTowns[0]?.isWholeName && !hasDigit(text)) return known;
+  const looksLikeStreet = hasDigit(text) || isStreetType(words.at(-1) ?? '');
+  if (namedTowns.length > 0 && !looksLikeStreet) return known;
 
   const isKnown = (street: string, town: Town) =>
     known.some(
-      (place) => !place.approximate && liesIn(town, place) && keyOf(place.address).startsWith(keyOf(street)),
+      (place) =>
+        !place.approximate &&
+        liesIn(town, place) &&
+        [place.label, place.address].some((said) => keyOf(said).startsWith(keyOf(street))),
     );
   const typed = typedReadings(towns, text, ending, near)
     .filter(({ street, town }) => !isKnown(street, town))

@@ -1,6 +1,5 @@
 import type { Coordinates } from '@contract/geo';
-import { searchWords } from '@contract/text';
-import { hasDigit, isStreetType, keyOf, keyOfWords } from './keys';
+import { hasDigit, isStreetType, keyOf, keyOfWords, placeWords } from './keys';
 import { bestFirst } from './ranking';
 import type { Towns } from './towns/queries';
 import { searchTowns } from './towns/search';
@@ -21,7 +20,7 @@ export function typedWords(text: string): TypedWord[] {
   let opensPart = true;
   for (const { 0: token, index: at } of text.matchAll(/[^\s,;]+|[,;]/g)) {
     opensPart ||= SEPARATOR.test(token);
-    for (const word of searchWords(token)) {
+    for (const word of placeWords(token)) {
       words.push({ word, at, opensPart });
       opensPart = false;
     }

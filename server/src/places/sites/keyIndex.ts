@@ -1,11 +1,11 @@
 import { sql } from 'kysely';
 import { toRadians } from '@contract/geo';
 import type { Coordinates } from '@contract/geo';
-import { searchWords } from '@contract/text';
+import { endOfPrefix } from '../../db/prefix';
 import { prepared } from '../../db/prepared';
 import type { Bind } from '../../db/prepared';
 import type { Db } from '../../db/tables';
-import { isStreetType, keyOfWords, keyPrefixes, pastPrefix } from '../keys';
+import { isStreetType, keyOfWords, keyPrefixes, placeWords } from '../keys';
 import type { KeyRow } from '../tables';
 
 const WORDS_A_KEY = 5;
@@ -20,7 +20,7 @@ const cellOf = (lat: number, lng: number) =>
 
 /** A phrase is found from any of its words on: "The Red Lion" by "red lion" and by "lion". */
 export function keyRows({ id, lat, lng }: Coordinates & { id: string }, phrases: string[]): KeyRow[] {
-  const keys = phrases.map(searchWords).flatMap((words) =>
+  const keys = phrases.map(placeWords).flatMap((words) =>
     words.slice(0, KEYS_A_PHRASE).map((_word, start) => {
       const rest = words.slice(start, start + WORDS_A_KEY + 2);
       return start > 0 && rest.every(isStreetType) ? '' : keyOfWords(rest);
@@ -51,7 +51,7 @@ export function keySearchOf(table: 'siteKeys' | 'venueKeys') {
       .where(
         'key',
         '<',
-        bind(({ prefix }) => pastPrefix(prefix)),
+        bind(({ prefix }) => endOfPrefix(prefix)),
       )
       .orderBy('key');
 

@@ -6,7 +6,7 @@ import { insertRows } from '../../db/batches';
 import type { Db } from '../../db/tables';
 import { keyOf } from '../keys';
 import type { HouseRow, SiteRow } from '../tables';
-import { townAmong, townsAround, townText } from '../towns/locate';
+import { liesIn, townAmong, townsAround, townText } from '../towns/locate';
 import type { Town, Towns } from '../towns/queries';
 import { joinAddress } from '../unstoredPlaces';
 import { keyRows } from './keyIndex';
@@ -45,7 +45,9 @@ export function siteBatcher(towns: Towns): (entries: AddressEntry[]) => SiteBatc
   function describeSite({ name, street, city, lat, lng }: AddressEntry, square: string): SiteRow {
     const around = neighbours.memo(squareOf({ lat, lng }, 10), { context: { lat, lng } });
     const located = townAmong(around, { lat, lng });
-    const town = city && foldText(city) !== foldText(located.name) ? { ...located, name: city } : located;
+    const isCity = (near: Town) =>
+      near.name.toLowerCase() === city.toLowerCase() && liesIn(near, { lat, lng });
+    const town = city ? ([located, ...around].find(isCity) ?? { ...located, name: city }) : located;
     // An address in one cell goes on to its town and postcode.
     const parts = street.split(/\s*,\s*/);
     const end = parts.findIndex(

@@ -1,6 +1,5 @@
 import type { Coordinates } from '@contract/geo';
-import { searchWords } from '@contract/text';
-import { keyOf } from '../keys';
+import { keyOf, placeWords } from '../keys';
 import { bestFirst } from '../ranking';
 import { LARGE_TOWN } from './format';
 import { liesIn } from './locate';
@@ -37,7 +36,7 @@ export function identifyTown(
   hints: TownHints,
 ): Town | undefined {
   const named = (...parts: string[]) =>
-    searchTowns(towns, searchWords(parts.join(' ')), { near: hints.home, isFinished: true });
+    searchTowns(towns, placeWords(parts.join(' ')), { near: hints.home, isFinished: true });
   const inFull = named(name, region, country);
   if (inFull.length > 0 || !region) return clearChoice(inFull, hints);
 

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@contract/geo';
-import { hasDigit, keyOfWords, keyPrefixes, pastPrefix } from '../keys';
+import { endOfPrefix } from '../../db/prefix';
+import { hasDigit, keyOfWords, keyPrefixes } from '../keys';
 import { bestFirst, firstOfEach } from '../ranking';
 import type { KeyRange, RankedTown, Towns } from './queries';
 
@@ -21,7 +22,7 @@ const PART_AREA_HANDICAP = 2;
 
 const wholeRange = (words: string[]): KeyRange => [keyOfWords(words), keyOfWords(words)];
 const prefixRanges = (words: string[]) =>
-  keyPrefixes(words).map((prefix): KeyRange => [prefix, pastPrefix(prefix)]);
+  keyPrefixes(words).map((prefix): KeyRange => [prefix, endOfPrefix(prefix)]);
 
 /** Reads the words as a town's name, then perhaps its region, country and postcode. Best first. */
 export function searchTowns(

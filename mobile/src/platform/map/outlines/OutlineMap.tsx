@@ -1,0 +1,80 @@
+import 'leaflet/dist/leaflet.css';
+import type { Area } from '@contract/geo';
+import { circle, type Map as LeafletMap } from 'leaflet';
+import { useEffect, useRef } from 'react';
+import { Pressable, View } from 'react-native';
+import { useMapTowns } from '@/api/placeQueries';
+import { PRESSED, Text, usePalette } from '@/design-system';
+import type { MapSurfaceProps } from '../surface';
+import { Anchored } from './Anchored';
+import { ScaleBar } from './ScaleBar';
+import { TownLabels } from './TownLabels';
+import { useBackdrop } from './useBackdrop';
+import { type Sight, useLeaflet } from './useLeaflet';
+
+function Ring({ map, lat, lng, km }: Area & { map: LeafletMap }) {
+  const { outline } = usePalette();
+  useEffect(() => {
+    const style = { color: outline, weight: 1.5, dashArray: '2 7', fill: false, interactive: false };
+    const ring = circle([lat, lng], { radius: km * 1000, ...style }).addTo(map);
+    return () => void ring.remove();
+  }, [map, lat, lng, km, outline]);
+  return null;
+}
+
+function Layers({ map, surroundings, marks = [], ring }: Sight & Pick<MapSurfaceProps, 'marks' | 'ring'>) {
+  const { data: towns } = useMapTowns(surroundings);
+  useBackdrop(map, usePalette(), towns);
+  return (
+    <>
+      {ring && <Ring map={map} {...ring} />}
+      {towns && <TownLabels map={map} towns={towns} marks={marks} />}
+      {marks.map(({ id, lat, lng, face, label, onPress }) => (
+        <Anchored key={id} map={map} lat={lat} lng={lng} isInteractive={Boolean(onPress)}>
+          {onPress ? (
+            <Pressable role="button" aria-label={label} onPress={onPress} className={PRESSED}>
+              {face}
+            </Pressable>
+          ) : (
+            face
+          )}
+        </Anchored>
+      ))}
+    </>
+  );
+}
+
+/** The browser's map: bundled coasts, lakes, rivers and borders, with the gazetteer's towns. It has no streets. */
+export function OutlineMap(props: MapSurfaceProps) {
+  const { label, marks, ring, isStill, covered = 0 } = props;
+  const element = useRef<HTMLDivElement>(null);
+  const sight = useLeaflet(element, props);
+  const { mapWater } = usePalette();
+  return (
+    <View className="absolute inset-0">
+      <div
+        ref={element}
+        role="group"
+        aria-label={label}
+        style={{
+          position: 'absolute',
+          inset: 0,
+          zIndex: 0,
+          background: mapWater,
+          pointerEvents: isStill ? 'none' : 'auto',
+        }}
+      />
+      {sight && <Layers {...sight} marks={marks} ring={ring} />}
+      <View
+        aria-hidden
+        className="pointer-events-none absolute inset-x-4 flex-row items-end justify-between"
+        style={{ bottom: covered + 8 }}
+      >
+        {sight && <ScaleBar kmAPoint={(2 * sight.view.km) / sight.map.getSize().x} />}
+        <Text variant="caption" style={{ fontSize: 10 }}>
+          Natural Earth · GeoNames
+        </Text>
+      </View>
+    </View>
+  );
+}
