@@ -1,0 +1,18 @@
+import type { FeedFilters } from '@contract/feed';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { fetchMatchCount, fetchWidening } from './feedCalls';
+
+export const useMatchCount = (filters: FeedFilters) =>
+  useQuery({
+    queryKey: ['feed-count', filters],
+    queryFn: async ({ signal }) => (await fetchMatchCount(filters, signal)).count,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+
+export const useWidening = (filters: FeedFilters) =>
+  useQuery({
+    queryKey: ['feed-widening', filters],
+    queryFn: async ({ signal }) => (await fetchWidening(filters, signal)).widening,
+    gcTime: 0,
+  });

@@ -1,0 +1,3 @@
+import { router } from 'expo-router';
+
+export const openShow = (id: string): void => router.navigate(`/show/${id}`);
