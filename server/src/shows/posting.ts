@@ -1,11 +1,12 @@
 import { isPoster } from '@contract/accounts';
 import type { NewShow } from '@contract/showInput';
 import type { Viewer } from '../accounts/sessions';
+import { saveListings, withVenue } from '../calendars/venueLink';
 import type { Work } from '../context';
 import { forbidden } from '../http/failure';
+import { beginSeries } from '../series/publishing';
 import { draftShow } from './drafting';
 import { requireShow } from './queries';
-import { saveShow } from './save';
 import type { StoredShow } from './storedShow';
 
 export function requirePostingRights(user: Pick<Viewer, 'accountType' | 'hidden'>): void {
@@ -28,9 +29,12 @@ export async function postShow(work: Work, poster: Viewer, post: NewShow, key?: 
   if (earlier) return requireShow(work, poster, earlier.showId);
 
   const { repeat, skipNights, ...fields } = post;
-  const draft = await draftShow(work, poster.id, fields);
-  const ownCalendar = poster.accountType === 'venue' && { venueId: poster.id, venueAccepted: true };
-  const show = await saveShow(work, { after: { ...draft, ...ownCalendar } });
+  const draft = await withVenue(work, poster, { after: await draftShow(work, poster.id, fields) }, fields);
+  const dates = repeat ? await beginSeries(work, draft, repeat, post) : [draft];
+  const [show = draft] = await saveListings(
+    work,
+    dates.map((after) => ({ after })),
+  );
   if (key) await work.db.insertInto('postKeys').values({ userId: poster.id, key, showId: show.id }).execute();
   return show;
 }

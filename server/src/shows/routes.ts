@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { idParamsSchema as params, textField } from '@contract/fields';
+import { scopeQuerySchema } from '@contract/series';
 import { newShowSchema, showEditSchema } from '@contract/showInput';
 import { showDetailSchema, showSchema } from '@contract/shows';
 import type { Routes } from '../http/api';
@@ -10,6 +11,7 @@ import { requireShow } from './queries';
 import { toShow } from './storedShow';
 
 const headers = z.looseObject({ 'idempotency-key': textField('Idempotency-Key', 1, 200).optional() });
+const targeting = { params, querystring: scopeQuerySchema };
 
 export const showRoutes: Routes = (api, context) => {
   api.post(
@@ -29,22 +31,37 @@ export const showRoutes: Routes = (api, context) => {
 
   api.patch(
     '/shows/:id',
-    { schema: { summary: 'Edit a show', params, body: showEditSchema, response: { 200: showSchema } } },
-    async ({ viewer, params, body }) =>
-      toShow(await context.write((work) => editShow(work, viewer, params.id, body))),
+    {
+      schema: {
+        summary: 'Edit a show',
+        description: 'The venue that has accepted a show may change its times and soldOut.',
+        ...targeting,
+        body: showEditSchema,
+        response: { 200: showSchema },
+      },
+    },
+    async ({ viewer, params, query, body }) =>
+      toShow(await context.write((work) => editShow(work, viewer, { ...params, ...query }, body))),
   );
 
   api.post(
     '/shows/:id/cancel',
-    { schema: { summary: 'Cancel a show', params, response: { 200: showSchema } } },
-    async ({ viewer, params }) => toShow(await context.write((work) => cancelShow(work, viewer, params.id))),
+    { schema: { summary: 'Cancel a show', ...targeting, response: { 200: showSchema } } },
+    async ({ viewer, params, query }) =>
+      toShow(await context.write((work) => cancelShow(work, viewer, { ...params, ...query }))),
   );
 
   api.delete(
     '/shows/:id',
-    { schema: { summary: 'Delete a show that has no RSVPs', params } },
-    async ({ viewer, params }, reply) => {
-      await context.write((work) => deleteShow(work, viewer, params.id));
+    {
+      schema: {
+        summary: 'Delete a show that has no RSVPs',
+        description: 'With scope=following, the dates that have RSVPs are cancelled instead.',
+        ...targeting,
+      },
+    },
+    async ({ viewer, params, query }, reply) => {
+      await context.write((work) => deleteShow(work, viewer, { ...params, ...query }));
       return reply.code(204).send();
     },
   );
