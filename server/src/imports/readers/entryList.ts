@@ -51,14 +51,31 @@ export class EntryList {
         `The file holds more than ${MAX_SHOWS.toLocaleString('en')} shows. Split it, or import fewer months at a time.`,
       );
     }
-    const { keyIsDerived, seriesKey } = identity;
+    const details = readDetails();
+    // Spelled out because spreading two objects into one costs several times as much.
     this.entries.push({
       key,
-      keyIsDerived: keyIsDerived || use > 1,
-      seriesKey,
+      keyIsDerived: identity.keyIsDerived || use > 1,
+      seriesKey: identity.seriesKey,
       problem,
-      ...times,
-      ...readDetails(),
+      start: times.start,
+      end: times.end,
+      doors: times.doors,
+      zone: times.zone,
+      timeAssumed: times.timeAssumed,
+      timeTba: times.timeTba,
+      title: details.title,
+      place: details.place,
+      lineup: details.lineup,
+      price: details.price,
+      minAge: details.minAge,
+      ticketUrl: details.ticketUrl,
+      imageUrl: details.imageUrl,
+      description: details.description,
+      cancelled: details.cancelled,
+      soldOut: details.soldOut,
+      withheld: details.withheld,
+      notes: details.notes,
     });
   }
 

@@ -18,7 +18,8 @@ const MARKER_WORDS: [Marker, string][] = [
   ['private', 'private'],
 ];
 
-const PREMISES = 'we|venue|bar|pub|club|cafe|taproom|brewery|hall|offices?|cent(?:er|re)|building';
+const PREMISES =
+  'we|venue|bar|pub|club|cafe|taproom|brewery|hall|shop|kitchen|offices?|cent(?:er|re)|building';
 const PRIVATE_OCCASIONS =
   'event|party|hire|function|booking|rental|show|gig|concert|wedding|reception|meeting';
 const DO_NOT_ANNOUNCE = /\b(?:do not|don['’]?t) announce\b/i;
@@ -31,7 +32,8 @@ const TELLING_PHRASES: [Marker, RegExp][] = [
   ],
   ['unannounced', DO_NOT_ANNOUNCE],
   ['tentative', /^(?:hold for|\d(?:st|nd|rd|th) hold)\b/i],
-  ['tentative', /\p{Lu}\p{Ll}+ hold\)?$/u],
+  ['tentative', /(?<!\b(?:to|take|a|the)) hold\)?$/],
+  ['closure', /\b(?:open|opening|regular|holiday) hours\b/i],
   [
     'closure',
     /\bclosed (?:for|from|today|tonight|until|due|all|on|early|\w+days?|christmas|thanksgiving)\b/i,
@@ -57,7 +59,7 @@ const WHOLLY_MARKER = new RegExp(`^(?:${WORDS})$`, 'i');
 // Capitals set a word off only beside a word that is not in capitals: "CANCELLED PLANS" is a name.
 const SHOUTED = 'CANCELL?ED|SOLD[ -]?OUT|POSTPONED|TENTATIVE|HOLD';
 const SET_OFF_BY_CAPITALS = new RegExp(
-  String.raw`^(${SHOUTED})[ -](?=\p{Lu}\p{Ll})|(?<=\p{Lu}\p{Ll}+)(?<!\b(?:Almost|Nearly|Not))[ -](${SHOUTED})!*$`,
+  String.raw`^(${SHOUTED})(?: DUE TO [A-Z]+)?[ -](?=\p{Lu}\p{Ll})|(?<=\p{Lu}\p{Ll}+)(?<!\b(?:Almost|Nearly|Not))[ -](${SHOUTED})!*$`,
   'u',
 );
 const WORTH_A_LOOK =

@@ -1,110 +1,75 @@
 import ICAL from 'ical.js';
-import { FileRefusal } from '../refusal';
-import { decodeUtf8 } from '../text';
 
-/** Content lines by property name. Each is parsed only when asked for, so one bad line spoils nothing else. */
-export type Component = Map<string, string[]>;
-
-export interface Property {
+/** A content line up to its colon. A file has few different ones, so each is parsed once. */
+export interface LineHead {
+  name: string;
   parameters: Partial<Record<string, string>>;
+}
+
+interface Property extends Pick<LineHead, 'parameters'> {
   value: string;
 }
 
-export interface CalendarFile {
-  calendar: Component;
-  events: Component[];
-  /** Each holds the lines of its STANDARD and DAYLIGHT parts too. */
-  zones: Component[];
-}
+// The library's own date and rule types throw on, or mangle, what real exporters write: every value is text here.
+const UNTYPED = { ...ICAL.design.icalendar, property: {}, param: {}, value: {} };
+const TEXT = ICAL.design.icalendar.value.text as { fromICAL: (escaped: string) => string };
 
-// With no property types to apply, the parser unescapes every value as text and judges none. Its own date and
-// rule types would throw on, or mangle, what real exporters write.
-const textType: unknown = Reflect.get(ICAL.design.icalendar.value as object, 'text');
-const AS_TEXT = {
-  ...ICAL.design.icalendar,
-  property: {},
-  param: {},
-  value: { text: textType, unknown: textType },
-};
-
-function parseLine(line: string): Property | undefined {
+export function parseHead(head: string): LineHead | undefined {
+  const name = /^[a-z][a-z\d-]*(?=[:;])/i.exec(head)?.[0].toUpperCase();
+  if (!name) return undefined;
+  if (head[name.length] === ':') return { name, parameters: {} };
   try {
-    const [, parameters, , value] = ICAL.parse.property(line, AS_TEXT) as [
-      string,
-      Property['parameters'],
-      string,
-      string,
-    ];
-    return { parameters, value: value.trim() };
+    const [, parameters] = ICAL.parse.property(head, UNTYPED) as [string, LineHead['parameters']];
+    return { name, parameters };
   } catch {
     return undefined;
   }
 }
 
-export function propertyOf(component: Component, name: string): Property | undefined {
-  const line = component.get(name)?.[0];
-  return line === undefined ? undefined : parseLine(line);
-}
+/** The properties of an event, a zone or the calendar itself. A value is unescaped only when asked for. */
+export class Component {
+  private readonly heads: LineHead[] = [];
+  private readonly values: string[] = [];
 
-export const propertiesOf = (component: Component, name: string): Property[] =>
-  component.get(name)?.flatMap((line) => parseLine(line) ?? []) ?? [];
-
-export const valueOf = (component: Component, name: string): string =>
-  propertyOf(component, name)?.value ?? '';
-
-/** Exporters fold lines in the middle of a character, so the folds come out before the bytes are decoded. */
-const unfold = (bytes: Buffer) =>
-  Buffer.from(bytes.toString('latin1').replace(/(?:\r\r?\n|[\r\n])[ \t]/g, ''), 'latin1');
-
-const PROPERTY_NAME = /^[a-z][a-z\d-]*(?=[:;])/i;
-
-export function splitCalendar(bytes: Buffer): CalendarFile {
-  const file: CalendarFile = { calendar: new Map(), events: [], zones: [] };
-  const open: { kind: string; component: Component }[] = [];
-  let latest: string[] = [];
-  for (const line of decodeUtf8(unfold(bytes))
-    .trimStart()
-    .split(/[\r\n]+/)) {
-    const name = PROPERTY_NAME.exec(line)?.[0].toUpperCase();
-    const inside = open.at(-1);
-    if (name === 'BEGIN' || name === 'END') {
-      const kind = line
-        .slice(name.length + 1)
-        .trim()
-        .toUpperCase();
-      latest = [];
-      if (name === 'END' ? inside && kind !== inside.kind : kind === 'VEVENT' && inside?.kind === kind) {
-        throw new FileRefusal(
-          'unreadable_file',
-          `The calendar is damaged near event ${file.events.length}: its BEGIN and END lines do not match. Export it again.`,
-        );
-      }
-      if (name === 'END') open.pop();
-      else open.push({ kind, component: beginComponent(file, kind, inside?.component) });
-    } else if (name === undefined) {
-      // An exporter forgot to escape a line break.
-      if (latest[0]?.startsWith('DESCRIPTION')) latest[0] += `\n${line}`;
-    } else if (inside) {
-      latest = inside.component.get(name) ?? [];
-      if (latest.push(line) === 1) inside.component.set(name, latest);
-    }
+  add(head: LineHead, value: string): void {
+    this.heads.push(head);
+    this.values.push(value);
   }
-  if (open.length > 0) {
-    throw new FileRefusal(
-      'cut_off_file',
-      'The calendar is cut off before its end. Export or download it again.',
+
+  /** For a line that is no property: some exporters do not escape a description's line breaks. */
+  addStrayLine(line: string): void {
+    if (this.heads.at(-1)?.name === 'DESCRIPTION') this.values.push(`${this.values.pop() ?? ''}\n${line}`);
+  }
+
+  private indexOf(name: string): number {
+    for (let index = 0; index < this.heads.length; index++)
+      if (this.heads[index]?.name === name) return index;
+    return -1;
+  }
+
+  private valueAt(index: number): string {
+    return TEXT.fromICAL(this.values[index] ?? '').trim();
+  }
+
+  has(name: string): boolean {
+    return this.indexOf(name) >= 0;
+  }
+
+  /** Empty if there is no such property. */
+  value(name: string): string {
+    const index = this.indexOf(name);
+    return index < 0 ? '' : this.valueAt(index);
+  }
+
+  parameter(name: string, parameter: string): string | undefined {
+    const index = this.indexOf(name);
+    return index < 0 ? undefined : this.heads[index]?.parameters[parameter];
+  }
+
+  all(name: string): Property[] {
+    if (!this.has(name)) return [];
+    return this.heads.flatMap((head, index) =>
+      head.name === name ? { parameters: head.parameters, value: this.valueAt(index) } : [],
     );
   }
-  if (file.events.length === 0)
-    throw new FileRefusal('empty_file', 'The calendar is empty: it holds no events.');
-  return file;
-}
-
-function beginComponent(file: CalendarFile, kind: string, parent: Component | undefined): Component {
-  if (kind === 'VCALENDAR') return file.calendar;
-  if (parent && (kind === 'STANDARD' || kind === 'DAYLIGHT')) return parent;
-  const component: Component = new Map();
-  if (kind === 'VEVENT') file.events.push(component);
-  if (kind === 'VTIMEZONE') file.zones.push(component);
-  return component;
 }

@@ -9,7 +9,6 @@ import { plainLine } from '../text';
 import { listedTimes, spanOnDay, timeToBeAnnounced } from '../times';
 import type { ListedPlace, ListingDetails, ListingTimes } from '../types';
 import { unknownZoneNote } from '../zoneNames';
-import { propertiesOf, valueOf } from './components';
 import type { Component } from './components';
 import { OWN_PROPERTIES } from './ownProperties';
 import { onClockOf, stampOf } from './stamps';
@@ -26,30 +25,30 @@ const IMAGE_PROPERTIES = ['IMAGE', 'X-TKF-FEATURED-IMAGE', 'X-LIVEWHALE-IMAGE', 
 
 function imageOf(lines: Component): string {
   const named = IMAGE_PROPERTIES.find((name) => lines.has(name));
-  if (named) return /https?:[^;\s]+/.exec(valueOf(lines, named))?.[0] ?? '';
-  const attached = propertiesOf(lines, 'ATTACH').find(
-    ({ parameters, value }) =>
-      parameters.fmttype?.startsWith('image/') ?? /\.(?:jpe?g|png|webp|gif)\b/i.test(value),
-  );
+  if (named) return /https?:[^;\s]+/.exec(lines.value(named))?.[0] ?? '';
+  const attached = lines
+    .all('ATTACH')
+    .find(
+      ({ parameters, value }) =>
+        parameters.fmttype?.startsWith('image/') ?? /\.(?:jpe?g|png|webp|gif)\b/i.test(value),
+    );
   return attached?.value ?? '';
 }
 
 function placeOf(lines: Component, places: CalendarContext['places']): ListedPlace {
-  const line = lines.get('LOCATION')?.[0] ?? '';
-  const place = places.get(line) ?? splitLocation(valueOf(lines, 'LOCATION'));
-  places.set(line, place);
-  if (lines.has('GEO')) return { ...place, ...coordinatesOf(...valueOf(lines, 'GEO').split(';')) };
-  const pin = valueOf(lines, 'X-APPLE-STRUCTURED-LOCATION');
+  const location = lines.value('LOCATION');
+  const place = places.get(location) ?? splitLocation(location);
+  places.set(location, place);
+  if (lines.has('GEO')) return { ...place, ...coordinatesOf(...lines.value('GEO').split(';')) };
+  const pin = lines.value('X-APPLE-STRUCTURED-LOCATION');
   return pin ? { ...place, ...coordinatesInLink(pin) } : place;
 }
 
-const isPrivate = (lines: Component) => /^(?:private|confidential)/i.test(valueOf(lines, 'CLASS'));
+const isPrivate = (lines: Component) => /^(?:private|confidential)/i.test(lines.value('CLASS'));
 
 function durationOf(lines: Component): number {
   try {
-    return lines.has('DURATION')
-      ? ICAL.Duration.fromString(valueOf(lines, 'DURATION')).toSeconds() * 1000
-      : 0;
+    return lines.has('DURATION') ? ICAL.Duration.fromString(lines.value('DURATION')).toSeconds() * 1000 : 0;
   } catch {
     return 0;
   }
@@ -89,8 +88,12 @@ export class CalendarEvent {
     return wholeDays && start.wall % DAY_MS === 0 && start.zone !== 'UTC';
   }
 
+  sequence(): number {
+    return Number(this.lines.value('SEQUENCE')) || 0;
+  }
+
   summary(): string {
-    return plainLine(valueOf(this.lines, 'SUMMARY')) || (this.series?.summary() ?? '');
+    return plainLine(this.lines.value('SUMMARY')) || (this.series?.summary() ?? '');
   }
 
   /** The event's times on the date that starts at `wall`. */
@@ -105,10 +108,10 @@ export class CalendarEvent {
 
   private markers(): Marker[] {
     const { lines, series, titleClocks } = this;
-    const status = valueOf(lines, 'STATUS').toUpperCase();
+    const status = lines.value('STATUS').toUpperCase();
     const markers: Marker[] = [];
     if (status.startsWith('CANCEL')) markers.push('cancelled');
-    if (status === 'TENTATIVE' || valueOf(lines, 'X-MICROSOFT-CDO-BUSYSTATUS') === 'TENTATIVE')
+    if (status === 'TENTATIVE' || lines.value('X-MICROSOFT-CDO-BUSYSTATUS') === 'TENTATIVE')
       markers.push('tentative');
     if (isPrivate(lines) || (series && isPrivate(series.lines))) markers.push('private');
     if (lines.has(OWN_PROPERTIES.soldOut)) markers.push('soldOut');
@@ -125,15 +128,16 @@ export class CalendarEvent {
     const details = listingDetails({
       title: this.summary(),
       description: isOwn
-        ? valueOf(lines, OWN_PROPERTIES.description)
-        : valueOf(lines, 'DESCRIPTION') || valueOf(lines, 'X-ALT-DESC'),
+        ? lines.value(OWN_PROPERTIES.description)
+        : lines.value('DESCRIPTION') || lines.value('X-ALT-DESC'),
       place: placeOf(lines, this.context.places),
-      lineup: propertiesOf(lines, OWN_PROPERTIES.act)
+      lineup: lines
+        .all(OWN_PROPERTIES.act)
         .map(({ value }) => plainLine(value))
         .filter(Boolean),
-      price: valueOf(lines, OWN_PROPERTIES.price),
-      ages: valueOf(lines, OWN_PROPERTIES.ageLimit),
-      ticketUrl: valueOf(lines, isOwn || lines.has(OWN_PROPERTIES.tickets) ? OWN_PROPERTIES.tickets : 'URL'),
+      price: lines.value(OWN_PROPERTIES.price),
+      ages: lines.value(OWN_PROPERTIES.ageLimit),
+      ticketUrl: lines.value(isOwn || lines.has(OWN_PROPERTIES.tickets) ? OWN_PROPERTIES.tickets : 'URL'),
       imageUrl: imageOf(lines),
       markers: this.markers(),
     });

@@ -7,19 +7,18 @@ import { splitMarkers } from '../markers';
 import { plainLine, quoted } from '../text';
 import { NO_TIMES } from '../times';
 import type { ListingEntry, Listings, ReadOptions } from '../types';
-import { splitCalendar, valueOf } from './components';
 import { CalendarEvent } from './events';
 import type { Reach } from './rules';
 import { occurrencesOf, strayOccurrence } from './series';
 import type { Occurrence } from './series';
+import { splitCalendar } from './splitCalendar';
 import { calendarZones } from './stamps';
 import type { CalendarZones } from './stamps';
 
 const RULES_TIME_LIMIT_MS = 10_000;
 
-const sequenceOf = (event: CalendarEvent) => Number(valueOf(event.lines, 'SEQUENCE')) || 0;
 const isChangedDate = (event: CalendarEvent) => event.lines.has('RECURRENCE-ID');
-const repeats = ({ lines }: CalendarEvent) => lines.has('RDATE') || valueOf(lines, 'RRULE') !== '';
+const repeats = ({ lines }: CalendarEvent) => lines.has('RDATE') || lines.value('RRULE') !== '';
 
 /**
  * The part of a UID that outlives an edit. Google adds a date when a series changes from one date onward, and
@@ -61,7 +60,7 @@ class CalendarReader {
       this.list.add(identity, event.timesAt(wall), details, problem);
       return;
     }
-    const written = valueOf(event.lines, 'DTSTART');
+    const written = event.lines.value('DTSTART');
     this.list.add(
       identity,
       NO_TIMES,
@@ -78,7 +77,7 @@ class CalendarReader {
 
   /** Events with one UID: revisions of an entry, its changed dates, or an exporter's one UID for everything. */
   addFamily(family: CalendarEvent[], id: string, idIsShared: boolean): void {
-    if (family.length > 1) family.sort((a, b) => sequenceOf(a) - sequenceOf(b));
+    if (family.length > 1) family.sort((a, b) => a.sequence() - b.sequence());
     const entries = latestRevisions(family.filter((event) => !isChangedDate(event)));
     let changed = family.filter(isChangedDate);
     for (const event of entries) {
@@ -95,7 +94,7 @@ class CalendarReader {
           identity,
           event,
           start.wall,
-          `Its repeat rule ${quoted(valueOf(event.lines, 'RRULE'))} cannot be read`,
+          `Its repeat rule ${quoted(event.lines.value('RRULE'))} cannot be read`,
         );
       changed = [];
     }
@@ -104,11 +103,14 @@ class CalendarReader {
   }
 }
 
-/** Of events in rising order of SEQUENCE, those of the highest, with plain copies counted once. */
+/** Events in rising order of SEQUENCE, without earlier revisions and plain copies. */
 function latestRevisions(events: CalendarEvent[]): CalendarEvent[] {
   const newest = events.at(-1);
   if (!newest || events.length === 1) return events;
-  const latest = events.filter((event) => sequenceOf(event) === sequenceOf(newest));
+  const isEarlierRevision = (event: CalendarEvent) =>
+    event.sequence() < newest.sequence() &&
+    (events.length === 2 || event.start?.wall === newest.start?.wall || event.summary() === newest.summary());
+  const latest = events.filter((event) => !isEarlierRevision(event));
   return [
     ...new Map(latest.map((event) => [`${event.start?.wall ?? ''} ${event.summary()}`, event])).values(),
   ];
@@ -130,7 +132,7 @@ export function readCalendar(bytes: Buffer, options: ReadOptions): Listings {
   const families = new Map<string | number, { id: string; events: CalendarEvent[] }>();
   const idUses = new Map<string, number>();
   file.events.forEach((lines, position) => {
-    const uid = valueOf(lines, 'UID');
+    const uid = lines.value('UID');
     const family = families.get(uid) ?? { id: lastingPart(uid), events: [] };
     if (family.events.push(new CalendarEvent(lines, context)) > 1) return;
     families.set(uid || position, family);

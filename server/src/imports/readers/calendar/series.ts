@@ -1,5 +1,4 @@
 import { DAY_MS, dayOf, msToWallTime } from '@contract/time';
-import { propertiesOf, propertyOf } from './components';
 import type { CalendarEvent } from './events';
 import { expandRule } from './rules';
 import type { Reach } from './rules';
@@ -47,7 +46,7 @@ export function occurrencesOf(
     if (original) changes.set(pointedAt(original, start, zones), event);
   }
   const onward = [...changes]
-    .filter(([, { lines }]) => propertyOf(lines, 'RECURRENCE-ID')?.parameters.range === 'THISANDFUTURE')
+    .filter(([, { lines }]) => lines.parameter('RECURRENCE-ID', 'range') === 'THISANDFUTURE')
     .map(([since, event]) => ({ since, event, shift: (event.start?.wall ?? since) - since }))
     .sort((a, b) => b.since - a.since);
   const slack = onward.reduce((most, { shift }) => Math.max(most, Math.abs(shift)), 0);
@@ -55,9 +54,9 @@ export function occurrencesOf(
 
   const datesOf = (list: string, rule: string) => {
     const listed = stampsOf(series.lines, list, zones).map((stamp) => pointedAt(stamp, start, zones));
-    const ruled = propertiesOf(series.lines, rule).map(({ value }) =>
-      value ? expandRule(value, series, start, reach, zones) : [],
-    );
+    const ruled = series.lines
+      .all(rule)
+      .map(({ value }) => (value ? expandRule(value, series, start, reach, zones) : []));
     return ruled.every((dates) => dates !== undefined) ? listed.concat(ruled.flat()) : undefined;
   };
   const [included, excluded] = [datesOf('RDATE', 'RRULE'), datesOf('EXDATE', 'EXRULE')];
@@ -68,6 +67,9 @@ export function occurrencesOf(
   const oncePerDay = new Set([...walls].map(midnightBefore)).size === walls.size;
   const slotOf = (wall: number) => (oncePerDay ? dayOf(msToWallTime(wall)) : msToWallTime(wall));
   for (const wall of [...excluded, ...changes.keys()]) walls.delete(wall);
+  // Some exporters exclude each date that they change; an exclusion made after the change deletes the date.
+  for (const wall of excluded)
+    if ((changes.get(wall)?.sequence() ?? Infinity) < series.sequence()) changes.delete(wall);
   const regular = [...walls].map((wall) => {
     const { event = series, shift = 0 } = onward.find(({ since }) => since < wall) ?? {};
     return { slot: slotOf(wall), event, wall: wall + shift };

@@ -4,8 +4,8 @@ import { midnightOf } from '../times';
 import type { ReadOptions } from '../types';
 import { offsetMinutes, zoneLookup } from '../zoneNames';
 import type { Offsets } from '../zoneNames';
-import { propertiesOf, propertyOf, valueOf } from './components';
-import type { CalendarFile, Component } from './components';
+import type { Component } from './components';
+import type { CalendarFile } from './splitCalendar';
 
 /** A date or a date and time from a calendar. */
 export interface Stamp {
@@ -24,16 +24,16 @@ export interface CalendarZones {
 }
 
 function definedOffsets(definition: Component | undefined): Offsets | undefined {
-  const latest = (definition ? propertiesOf(definition, 'TZOFFSETTO') : []).slice(-2);
+  const latest = definition?.all('TZOFFSETTO').slice(-2) ?? [];
   const offsets = latest.map(({ value }) => offsetMinutes(value[0], value.slice(1, 3), value.slice(3, 5)));
   return offsets.length > 0 ? [Math.min(...offsets), Math.max(...offsets)] : undefined;
 }
 
 export function calendarZones(file: CalendarFile, { zone: ownZone, now }: ReadOptions): CalendarZones {
-  const definitions = new Map(file.zones.map((definition) => [valueOf(definition, 'TZID'), definition]));
+  const definitions = new Map(file.zones.map((definition) => [definition.value('TZID'), definition]));
   const named = zoneLookup((name) => ({ ownZone, now, offsets: definedOffsets(definitions.get(name)) }));
   const [firstDefined = ''] = definitions.keys();
-  return { named, home: ownZone ?? named(valueOf(file.calendar, 'X-WR-TIMEZONE') || firstDefined) };
+  return { named, home: ownZone ?? named(file.calendar.value('X-WR-TIMEZONE') || firstDefined) };
 }
 
 const STAMP =
@@ -66,17 +66,19 @@ export function readStamp(
 }
 
 export function stampOf(event: Component, name: string, zones: CalendarZones): Stamp | undefined {
-  const property = propertyOf(event, name);
-  return property && readStamp(property.value, property.parameters.tzid, zones);
+  const value = event.value(name);
+  return value ? readStamp(value, event.parameter(name, 'tzid'), zones) : undefined;
 }
 
 /** Every date of a list such as EXDATE. A period counts by its start. */
 export const stampsOf = (event: Component, name: string, zones: CalendarZones): Stamp[] =>
-  propertiesOf(event, name).flatMap(({ value, parameters }) =>
-    value
-      .split(',')
-      .flatMap((item) => readStamp(item.replace(/\/.*/, '').trim(), parameters.tzid, zones) ?? []),
-  );
+  event
+    .all(name)
+    .flatMap(({ value, parameters }) =>
+      value
+        .split(',')
+        .flatMap((item) => readStamp(item.replace(/\/.*/, '').trim(), parameters.tzid, zones) ?? []),
+    );
 
 /** What the clock that `start` is written in reads at a stamp. */
 export function onClockOf(start: Stamp, { wall, zone }: Stamp, zones: CalendarZones): number {

@@ -3,6 +3,7 @@ import { FileRefusal } from '../refusal';
 import { MOST_COLUMNS, MOST_ROWS } from './grid';
 import type { Grid } from './grid';
 import { headerScore } from './headers';
+import { headerIndex } from './table';
 import { readWrittenDate } from './writtenDates';
 import type { WrittenDate } from './writtenDates';
 
@@ -35,21 +36,32 @@ function mendQuotes(text: string, separator: string): string {
   );
 }
 
+/** Joins the pieces of a "Fri, March 12, 2027" that was typed without quotes, in a row that is that much too long. */
+function rejoinDate(row: string[], width: number): string[] {
+  const pieces = row.length - width + 1;
+  if (pieces < 2 || pieces > 3) return row;
+  const joinedAt = (index: number) => row.slice(index, index + pieces).join(', ');
+  const at = row.slice(0, width).findIndex((_, index) => readWrittenDate(joinedAt(index))?.rest === '');
+  return at < 0 ? row : row.toSpliced(at, pieces, joinedAt(at));
+}
+
 const cutOff = (how: string) => new FileRefusal('cut_off_file', `The file looks cut off: ${how}`);
 
 export function delimitedGrid(source: string): Grid {
   const text = source.replace(/\r\n?/g, '\n').replace(/^[,;\s]*\n/, '');
   const delimiter = separatorOf(text);
-  const rows: string[][] = [];
+  const parsed: string[][] = [];
   Papa.parse<string[]>(text.includes('"') ? mendQuotes(text, delimiter) : text, {
     delimiter,
     newline: '\n',
     skipEmptyLines: 'greedy',
     step({ data, errors }, parser) {
-      if (errors.length > 0) throw cutOff(`a quotation mark in row ${rows.length + 1} is never closed.`);
-      if (rows.push(data.slice(0, MOST_COLUMNS).map((cell) => cell.trim())) > MOST_ROWS) parser.abort();
+      if (errors.length > 0) throw cutOff(`a quotation mark in row ${parsed.length + 1} is never closed.`);
+      if (parsed.push(data.slice(0, MOST_COLUMNS).map((cell) => cell.trim())) > MOST_ROWS) parser.abort();
     },
   });
+  const header = parsed[headerIndex(parsed)];
+  const rows = header && delimiter === ',' ? parsed.map((row) => rejoinDate(row, header.length)) : parsed;
   // Pasting loses the tabs after the last filled cell, so only the other separators can show a cut.
   const [width = 0, lastWidth = 0] = rows.slice(-2).map((row) => row.length);
   const othersAreWhole = rows.length > 3 && rows.slice(1, -1).every((row) => row.length === width);

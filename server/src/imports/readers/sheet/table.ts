@@ -17,7 +17,7 @@ export interface Table {
 
 const ROWS_SEARCHED = 30;
 
-function headerIndex(rows: string[][]): number {
+export function headerIndex(rows: string[][]): number {
   const top = rows.slice(0, ROWS_SEARCHED);
   const isDated = top.map((row) => row.some((cell) => looksLikeDate(withoutSerial(cell))));
   // One date above the header is "Last updated"; two in a row are shows.

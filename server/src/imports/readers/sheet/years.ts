@@ -13,7 +13,10 @@ interface Step extends Undated {
 
 // A sheet lists what is coming: a date three months back is as likely as one nine months on.
 const PAST_WEIGHT = 3;
+const ABOUT_TO_BEGIN_MS = 14 * DAY_MS;
 const OUT_OF_ORDER_MS = 32 * DAY_MS;
+// Rows further apart than this on average could be in order by chance.
+const SPARSE_MS = 100 * DAY_MS;
 
 const timeIn = (year: number, { date, turns }: Step) => Date.UTC(year + turns, date.month - 1, date.day);
 
@@ -31,9 +34,9 @@ function firstYearOf(run: Step[], now: number): number {
   const distance = (year: number) => {
     const times = run.map((step) => timeIn(year, step));
     const [first, last] = [times.reduce((a, b) => Math.min(a, b)), times.reduce((a, b) => Math.max(a, b))];
-    return Math.max(0, first - now, (now - last) * PAST_WEIGHT);
+    return Math.max(0, first - now - ABOUT_TO_BEGIN_MS, (now - last) * PAST_WEIGHT);
   };
-  const nearby = [thisYear, thisYear + 1, thisYear - 1].sort((a, b) => distance(a) - distance(b));
+  const nearby = [thisYear + 1, thisYear, thisYear - 1].sort((a, b) => distance(a) - distance(b));
   const years = middle?.headingYear === undefined ? nearby : [middle.headingYear - middle.turns, ...nearby];
   const wrong = years.map((year) => wrongWeekdays(run, year));
   return years[wrong.indexOf(Math.min(...wrong))] ?? thisYear;
@@ -43,15 +46,17 @@ function firstYearOf(run: Step[], now: number): number {
 function runOf(rows: Undated[]): Step[] | undefined {
   const run: Step[] = [];
   const directions = new Set<number>();
+  let length = 0;
   for (const row of rows) {
     const previous = run.at(-1);
     const step = { ...row, turns: previous?.turns ?? 0 };
     const gap = () => timeIn(2000, step) - timeIn(2000, previous ?? step);
     step.turns -= Math.round(gap() / (366 * DAY_MS));
     if (Math.abs(gap()) > OUT_OF_ORDER_MS) directions.add(Math.sign(gap()));
+    length += Math.abs(gap());
     run.push(step);
   }
-  return directions.size > 1 ? undefined : run;
+  return directions.size > 1 || length > (run.length - 1) * SPARSE_MS ? undefined : run;
 }
 
 /** A year for each date that has none, so that a list that runs from November to February turns the year once. */
