@@ -1,6 +1,9 @@
 import type { FeedFilters } from '@contract/feed';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { fetchMatchCount, fetchWidening } from './feedCalls';
+import { queryClient } from './queryClient';
+
+const WIDENING_KEY = ['feed-widening'];
 
 export const useMatchCount = (filters: FeedFilters) =>
   useQuery({
@@ -12,7 +15,9 @@ export const useMatchCount = (filters: FeedFilters) =>
 
 export const useWidening = (filters: FeedFilters) =>
   useQuery({
-    queryKey: ['feed-widening', filters],
+    queryKey: [...WIDENING_KEY, filters],
     queryFn: async ({ signal }) => (await fetchWidening(filters, signal)).widening,
     gcTime: 0,
   });
+
+export const refreshWidening = () => queryClient.invalidateQueries({ queryKey: WIDENING_KEY });

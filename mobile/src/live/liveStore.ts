@@ -6,19 +6,20 @@ interface LiveState {
   status: 'idle' | 'live' | 'reconnecting';
   /** Every change after this event id has been heard, or will be. */
   unbrokenSince: number;
-  /** One entry for each screen that watches, oldest first. */
-  watches: { id: string }[];
+  /** The ids that each watcher has asked for. */
+  watches: string[][];
 }
 
 export const useLiveStore = create<LiveState>(() => ({ status: 'idle', unbrokenSince: 0, watches: [] }));
 
-/** Brings the changes to a show, or to an account's shows, also from outside the feed's area. */
-export function useLiveWatch(id: string | undefined): void {
+/** Brings the changes to these shows, or to these accounts' shows, also from outside the feed's area. */
+export function useLiveWatch(...ids: (string | undefined)[]): void {
+  const joined = ids.filter(Boolean).join();
   useEffect(() => {
-    if (!id) return undefined;
-    const watch = { id };
-    useLiveStore.setState(({ watches }) => ({ watches: [...watches, watch] }));
+    if (!joined) return undefined;
+    const watch = joined.split(',');
+    useLiveStore.setState(({ watches }) => ({ watches: [watch, ...watches] }));
     return () =>
       useLiveStore.setState(({ watches }) => ({ watches: watches.filter((other) => other !== watch) }));
-  }, [id]);
+  }, [joined]);
 }

@@ -15,10 +15,11 @@ let current: LiveConnection | undefined;
 function scopeWanted(): StreamScope | undefined {
   const { origin } = useOriginStore.getState();
   if (!origin || !isOnline() || AppState.currentState === 'background') return undefined;
-  const watched = new Set(useLiveStore.getState().watches.map(({ id }) => id));
+  // Short lists come first, so that a long one never crowds out the show on screen.
+  const watched = new Set([...useLiveStore.getState().watches].sort((a, b) => a.length - b.length).flat());
   return {
     area: { lat: origin.lat, lng: origin.lng, km: useFilterStore.getState().choices.km },
-    watch: [...watched].slice(-MAX_WATCHED),
+    watch: [...watched].slice(0, MAX_WATCHED),
   };
 }
 

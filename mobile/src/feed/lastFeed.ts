@@ -1,0 +1,33 @@
+import type { FeedFilters } from '@contract/feed';
+import { feedOrderFrom, matchesFeed } from '@contract/feedRules';
+import { nightsOfPreset } from '@contract/nights';
+import { type Listing, tonightAt, withWaitingMerged } from './listing';
+
+const SHOWS_KEPT = 100;
+const ANY_DATE = { from: null, before: null };
+
+/** The start of the feed that was loaded last, which stays on the phone. */
+export type LastFeed = Pick<Listing, 'shows' | 'window' | 'followedIds'>;
+
+export function lastFeedOf(listing: Listing): LastFeed {
+  const { shows, window, followedIds } = withWaitingMerged({
+    ...listing,
+    shows: listing.shows.slice(0, SHOWS_KEPT),
+  });
+  return { shows: shows.slice(0, SHOWS_KEPT), window, followedIds };
+}
+
+/** What the phone can show for any filters until the server answers. */
+export function narrowedTo(filters: FeedFilters, last: LastFeed, now: number): LastFeed {
+  const tonight = tonightAt(last.window, now);
+  const nights = filters.when
+    ? nightsOfPreset(filters.when, tonight)
+    : { first: filters.from ?? tonight, last: filters.to };
+  const shows = last.shows.filter(
+    (show) =>
+      (nights.first <= tonight || show.night >= nights.first) &&
+      show.night <= (nights.last ?? show.night) &&
+      matchesFeed(show, { filters, window: ANY_DATE, followedIds: last.followedIds, now }),
+  );
+  return { ...last, shows: shows.sort(feedOrderFrom(filters)) };
+}

@@ -1,0 +1,36 @@
+import type { FeedFilters } from '@contract/feed';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useIsOnline } from '@/api/connection';
+import { loadNextPage } from '@/api/feedCache';
+import type { Listing } from '@/feed/listing';
+import { useLiveStore } from '@/live';
+import type { FeedListHandle } from './useFeedRows';
+
+const ROWS_IN_HAND = 10;
+
+/** Keeps some rows loaded below the screen. The list's own `onEndReached` misses a page that adds no row to a fold. */
+export function useFeedPaging(
+  filters: FeedFilters,
+  listing: Listing | undefined,
+  list: FeedListHandle | null,
+) {
+  const { mutate, isPending, error } = useMutation({ mutationFn: () => loadNextPage(filters) });
+
+  function loadIfNearEnd() {
+    if (!listing?.next || isPending) return;
+    const lastInView = list?.getLayout(0) ? list.computeVisibleIndices().endIndex : 0;
+    if ((list?.props.data?.length ?? 0) - lastInView <= ROWS_IN_HAND) mutate();
+  }
+  const onScroll = () => !error && loadIfNearEnd();
+
+  const afterRender = useEffectEvent(onScroll);
+  useEffect(() => void afterRender());
+
+  const isOnline = useIsOnline();
+  const isLive = useLiveStore((state) => state.status === 'live');
+  const retry = useEffectEvent(() => error && loadIfNearEnd());
+  useEffect(() => void retry(), [isOnline, isLive]);
+
+  return { onScroll, error, retry: () => mutate() };
+}

@@ -1,0 +1,37 @@
+import { PAGE_SIZE } from '@contract/paging';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+import { useEffect } from 'react';
+import { queryClient } from '@/api/queryClient';
+import { serverUrl } from '@/api/serverAddress';
+import { type LastFeed, lastFeedOf } from '@/feed/lastFeed';
+import type { Listing } from '@/feed/listing';
+
+const LAST_FEED_KEY = ['last-feed'];
+const SETTLED_MS = 8000;
+
+/** Keeps the latest feed that is not a search on the phone, and returns what is kept. */
+export function useLastFeed(current: Listing | undefined): LastFeed | undefined {
+  const { data } = useQuery<LastFeed>({
+    queryKey: LAST_FEED_KEY,
+    queryFn: skipToken,
+    structuralSharing: false,
+    meta: { offline: true },
+  });
+  const listing = current?.filters.q ? undefined : current;
+  useEffect(() => {
+    if (listing) queryClient.setQueryData(LAST_FEED_KEY, lastFeedOf(listing));
+  }, [listing]);
+
+  // A flyer is kept once it has been on screen. The rest of the first page follow when the reader has stayed a while.
+  const flyerUrls = listing?.shows
+    .slice(0, PAGE_SIZE)
+    .map(({ flyer }) => serverUrl(flyer.cardUrl ?? flyer.url))
+    .join(' ');
+  useEffect(() => {
+    if (!flyerUrls) return undefined;
+    const timer = setTimeout(() => void Image.prefetch(flyerUrls.split(' '), 'disk'), SETTLED_MS);
+    return () => clearTimeout(timer);
+  }, [flyerUrls]);
+  return data;
+}
