@@ -1,15 +1,20 @@
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
-import fastify from 'fastify';
+import fastify, { LogController } from 'fastify';
 import type { FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Context } from './context';
 import { guardRoutes } from './http/access';
 import type { Api } from './http/api';
-import { answerErrors } from './http/errors';
+import { answerError } from './http/errors';
 import { describeRoutes } from './http/openapi';
+import { proxyTrust } from './http/clientAddress';
+import { limitRates } from './http/rateLimits';
 import { ALL_ROUTES } from './subjects';
+
+const IDLE_SWEEP_MS = 50;
+const SHUTDOWN_GRACE_MS = 25_000;
 
 /** Writes and failures are logged by route, never by URL: a query can hold a position. */
 function logRequests(api: Api) {
@@ -27,9 +32,31 @@ function logRequests(api: Api) {
   });
 }
 
+/** Many clients send a JSON content type with every call, also those that have no body. */
+function acceptEmptyJson(api: Api) {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null) : parseJson(request, text, done),
+  );
+}
+
+/** A connection kept alive after its last answer would hold the shutdown up, and so would a stalled upload. */
+function hangUpWhenClosing(api: Api) {
+  api.addHook('preClose', async () => {
+    const sweep = setInterval(() => api.server.closeIdleConnections(), IDLE_SWEEP_MS).unref();
+    setTimeout(() => api.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+    api.server.once('close', () => clearInterval(sweep));
+  });
+}
+
 export async function buildApp(context: Context): Promise<Api> {
   const loggerInstance: FastifyBaseLogger = context.log;
-  const api = fastify({ loggerInstance, disableRequestLogging: true }).withTypeProvider<ZodTypeProvider>();
+  const api = fastify({
+    loggerInstance,
+    frameworkErrors: answerError,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: proxyTrust(context.settings.trustProxy),
+  }).withTypeProvider<ZodTypeProvider>();
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
 
@@ -39,8 +66,11 @@ export async function buildApp(context: Context): Promise<Api> {
     exposedHeaders: 'retry-after',
   });
   await api.register(multipart);
-  answerErrors(api);
+  api.setErrorHandler(answerError);
+  acceptEmptyJson(api);
+  hangUpWhenClosing(api);
   guardRoutes(api, context);
+  if (context.settings.rateLimits) limitRates(api);
   logRequests(api);
   await describeRoutes(api);
   for (const routes of ALL_ROUTES) await api.register(async (subject: Api) => routes(subject, context));

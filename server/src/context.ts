@@ -1,7 +1,6 @@
 import { access, constants, mkdir } from 'node:fs/promises';
 import { pino } from 'pino';
 import type { Logger } from 'pino';
-import { migrate } from './db/migrate';
 import { openStore } from './db/store';
 import type { Store } from './db/store';
 import type { Db } from './db/tables';
@@ -54,12 +53,6 @@ export async function openContext(
     pushSender = loggingPushSender(log),
   } = given;
   const store = await openStore(settings);
-  try {
-    await migrate(store);
-  } catch (error) {
-    await store.close();
-    throw error;
-  }
   const scope: Scope = { db: store.db, now, settings, gazetteer: openGazetteer(settings), pushSender, log };
 
   return {

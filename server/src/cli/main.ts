@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { description, version } from '../../../package.json';
 import { addAccountCommands } from '../accounts/commands';
+import { addBackupCommands } from '../backup/commands';
 import { addPlacesCommand } from '../places/command';
 import { addServeCommand } from './serve';
 
@@ -9,6 +10,7 @@ const program = new Command('local-gigs').description(description).version(versi
 addServeCommand(program);
 addAccountCommands(program);
 addPlacesCommand(program);
+addBackupCommands(program);
 
 try {
   await program.parseAsync();

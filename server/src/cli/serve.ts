@@ -3,11 +3,13 @@ import { readSettings } from '../settings';
 
 async function serve({ demo = false }) {
   const settings = readSettings(process.env, { demo });
-  const { startServer } = await import('../server');
+  const { greetingFor, startServer } = await import('../server');
   const server = await startServer(settings);
   server.jobs.start();
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
-  console.log(`Local Gigs is running at ${server.url}`);
+  if (server.demoSignIns) console.log(server.demoSignIns);
+  // A log collector gets only JSON, where the address is logged too.
+  if (process.stdout.isTTY || settings.logLevel !== 'info') console.log(greetingFor(server.url));
 }
 
 export function addServeCommand(program: Command): void {

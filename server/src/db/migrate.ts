@@ -21,7 +21,7 @@ export function migrate(store: Store): Promise<void> {
     if (format === MIGRATIONS.length) return;
     if (format > MIGRATIONS.length) {
       throw new Error(
-        `This store was written by a newer release (format ${format}; this one reads up to ${MIGRATIONS.length}). Upgrade local-gigs`,
+        `it was written by a newer release (format ${format}; this one reads up to ${MIGRATIONS.length}). Upgrade local-gigs`,
       );
     }
     for (const migration of MIGRATIONS.slice(format)) await migration(db.schema, types);

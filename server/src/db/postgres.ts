@@ -1,15 +1,24 @@
 import { PostgresDialect } from 'kysely';
 import pg from 'pg';
+import Cursor from 'pg-cursor';
 import type { Engine } from './engine';
 
 const WRITE_LOCK = 0x67696773;
 const CHANNEL = 'local_gigs_write';
+const LISTEN = `listen ${CHANNEL}`;
 const CONNECT_TIMEOUT_MS = 5000;
 const RELISTEN_MS = 1000;
 const READERS = 10;
 
 // A lost connection also fails the query that was using it, and that is where it is reported.
 const reportedElsewhere = () => undefined;
+
+/** Each running server keeps one connection whose last statement was LISTEN. */
+export async function isPostgresInUse(connectionString: string): Promise<boolean> {
+  const probe = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  const listeners = 'select from pg_stat_activity where datname = current_database() and query = $1';
+  return (await probe.query(listeners, [LISTEN]).finally(() => probe.end())).rows.length > 0;
+}
 
 export function postgresEngine(connectionString: string): Engine {
   const types = new pg.TypeOverrides();
@@ -19,7 +28,7 @@ export function postgresEngine(connectionString: string): Engine {
   function pooled(options: pg.PoolConfig) {
     const pool = new pg.Pool({ ...config, ...options });
     pool.on('error', reportedElsewhere).on('connect', (client) => client.on('error', reportedElsewhere));
-    return new PostgresDialect({ pool });
+    return new PostgresDialect({ pool, cursor: Cursor });
   }
 
   function watchOthers(onWrite: () => void) {
@@ -35,7 +44,7 @@ export function postgresEngine(connectionString: string): Engine {
       // Writes made while nobody listened are caught up at once.
       client
         .connect()
-        .then(() => client.query(`listen ${CHANNEL}`))
+        .then(() => client.query(LISTEN))
         .then(onWrite, drop);
     }
     listen();

@@ -22,6 +22,19 @@ export function reusingStatements(connection: Database.Database) {
   });
 }
 
+/** Each open connection holds a shared lock on the file, so the sole lock can be had only when there is none. */
+export function isSqliteInUse(dataDir: string): boolean {
+  const probe = new Database(sqliteFileIn(dataDir), { timeout: 0 });
+  try {
+    probe.exec('pragma locking_mode = exclusive; begin exclusive; rollback');
+    return false;
+  } catch (error) {
+    return error instanceof Database.SqliteError && error.code === 'SQLITE_BUSY';
+  } finally {
+    probe.close();
+  }
+}
+
 export function sqliteEngine(dataDir: string): Engine {
   const writer = new Database(sqliteFileIn(dataDir), { timeout: LOCK_WAIT_MS });
   writer.pragma('journal_mode = WAL');

@@ -1,7 +1,8 @@
 import { CompiledQuery, Kysely } from 'kysely';
 import type { Settings } from '../settings';
 import type { Engine } from './engine';
-import { sqliteEngine } from './sqlite';
+import { migrate } from './migrate';
+import { isSqliteInUse, sqliteEngine } from './sqlite';
 import type { Db, Tables } from './tables';
 
 export interface Store {
@@ -14,10 +15,9 @@ export interface Store {
   close(): Promise<void>;
 }
 
-export async function openStore(settings: Pick<Settings, 'databaseUrl' | 'dataDir'>): Promise<Store> {
-  const engine = settings.databaseUrl
-    ? (await import('./postgres')).postgresEngine(settings.databaseUrl)
-    : sqliteEngine(settings.dataDir);
+type StoreAddress = Pick<Settings, 'dataDir'> & Partial<Pick<Settings, 'databaseUrl'>>;
+
+function storeOn(engine: Engine): Store {
   const reader = new Kysely<Tables>({ dialect: engine.reader });
   const writer = new Kysely<Tables>({ dialect: engine.writer });
   const watchers = new Set<() => void>();
@@ -61,4 +61,34 @@ export async function openStore(settings: Pick<Settings, 'databaseUrl' | 'dataDi
       await writer.destroy();
     },
   };
+}
+
+// Loaded on demand, so that a SQLite server does not carry the driver.
+const postgres = () => import('./postgres');
+
+/** Opens the database and brings it to this release's format. */
+export async function openStore({ databaseUrl, dataDir }: StoreAddress): Promise<Store> {
+  let store: Store | undefined;
+  try {
+    store = storeOn(databaseUrl ? (await postgres()).postgresEngine(databaseUrl) : sqliteEngine(dataDir));
+    await migrate(store);
+    return store;
+  } catch (cause) {
+    await store?.close();
+    const { message, code } = Object(cause);
+    throw new Error(
+      `Cannot open the database ${databaseUrl ? 'at DATABASE_URL' : `in ${dataDir}`}: ${message || code}`,
+      { cause },
+    );
+  }
+}
+
+export async function withStore(address: StoreAddress, use: (store: Store) => Promise<void>): Promise<void> {
+  const store = await openStore(address);
+  await use(store).finally(() => store.close());
+}
+
+/** Ask before opening the store, since this process would count too. */
+export async function isStoreInUse({ databaseUrl, dataDir }: StoreAddress): Promise<boolean> {
+  return databaseUrl ? (await postgres()).isPostgresInUse(databaseUrl) : isSqliteInUse(dataDir);
 }

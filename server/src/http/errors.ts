@@ -1,7 +1,6 @@
-import type { FastifyError } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { ErrorBody, FieldErrors } from '@contract/errors';
 import { describeOutage } from '../db/outage';
-import type { Api } from './api';
 import { Refusal, invalid } from './failure';
 
 function fieldErrorsOf({ validation = [], validationContext = 'body' }: FastifyError): FieldErrors {
@@ -24,11 +23,10 @@ function refusalFor(error: FastifyError): Refusal {
   return new Refusal(500, 'internal', 'Something went wrong on the server');
 }
 
-export function answerErrors(api: Api): void {
-  api.setErrorHandler((error: FastifyError, request, reply) => {
-    const { status, code, message, fields } = refusalFor(error);
-    if (status >= 500) request.log.error({ err: error }, message);
-    const body: ErrorBody = { error: { code, message, fields } };
-    return reply.code(status).type('application/json').header('cache-control', 'no-store').send(body);
-  });
+export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, code, message, fields } = refusalFor(error);
+  // Only the stack is logged: a database error's other fields can quote a row.
+  if (status >= 500) request.log.error({ stack: error.stack }, message);
+  const body: ErrorBody = { error: { code, message, fields } };
+  void reply.code(status).type('application/json').header('cache-control', 'no-store').send(body);
 }

@@ -3,7 +3,7 @@ import { readFact } from '../db/facts';
 import type { Routes } from './api';
 
 export const healthRoutes: Routes = (api, context) => {
-  const response = { 200: z.object({ status: z.literal('ok') }) };
+  const response = { 200: z.object({ status: z.literal('ok'), demo: z.boolean() }) };
   api.get(
     '/health',
     {
@@ -12,7 +12,7 @@ export const healthRoutes: Routes = (api, context) => {
     },
     async () => {
       await readFact(context.db, 'format');
-      return { status: 'ok' as const };
+      return { status: 'ok' as const, demo: context.settings.demo };
     },
   );
 };
