@@ -1,16 +1,18 @@
 import * as z from 'zod';
 import { areaQuerySchema } from './feed';
-import { idField } from './fields';
+import { idField, queryFlag } from './fields';
 import type { Notice } from './notices';
 import type { Show } from './shows';
 
 export const HEARTBEAT_MS = 15_000;
-export const MAX_WATCHED = 50;
+export const MAX_WATCHED = 100;
 
 /** With no `lat` and `lng` a stream carries every show. */
 export const streamQuerySchema = areaQuerySchema
   .partial({ lat: true, lng: true })
   .extend({
+    /** Asks for a first heartbeat as soon as any replay is done, which gives the client an id to resume from. */
+    greet: queryFlag.optional(),
     /** Ids of shows, and of accounts that own, host or play them, to follow outside the area too. */
     watch: z
       .string()

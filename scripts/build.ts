@@ -65,7 +65,14 @@ const STEPS: Record<string, Step> = {
   server: { output: 'server', inputs: ['server/src', 'contract', 'package.json'], make: bundleServer },
   gazetteer: {
     output: 'gazetteer.sqlite',
-    inputs: ['scripts/buildGazetteer.ts', 'server/src/places', 'contract/text.ts', 'package-lock.json'],
+    inputs: [
+      'scripts/buildGazetteer.ts',
+      'scripts/gazetteer',
+      'server/src/places',
+      'server/src/db/migrations/first/places.ts',
+      'contract/text.ts',
+      'package-lock.json',
+    ],
     make: (destination) => run(`npx tsx scripts/buildGazetteer.ts "${destination}"`),
   },
   web: {

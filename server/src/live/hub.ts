@@ -46,13 +46,14 @@ export class Hub implements Audience {
   async add(stream: Stream, latestId: number): Promise<void> {
     // An id from the future was given by another store, such as the one before a restore.
     if (stream.position > latestId) resetStream(stream, latestId);
-    while (stream.position < this.position) {
-      await replay(this.context, stream, this.position);
+    while (stream.position < Math.max(latestId, this.position)) {
+      await replay(this.context, stream, Math.max(latestId, this.position));
       await this.checkSession(stream);
     }
     if (this.isClosed) stream.response.end();
     if (stream.response.writableEnded || stream.response.destroyed) return;
 
+    if (stream.wantsGreeting) sendFrames(stream, [frame(stream.position, 'heartbeat', {})]);
     this.streams.add(stream);
     for (const topic of topicsOf(stream))
       this.byTopic.set(topic, (this.byTopic.get(topic) ?? new Set()).add(stream));

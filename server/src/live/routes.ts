@@ -25,7 +25,7 @@ export const liveRoutes: Routes = async (api, context) => {
     '/shows/stream',
     { schema, exposeHeadRoute: false },
     async ({ viewer, query, headers, log }, reply) => {
-      const { lat, lng, km, watch = [] } = query;
+      const { lat, lng, km, watch = [], greet = false } = query;
       const area = lat === undefined || lng === undefined ? undefined : { lat, lng, km };
       const latestId = await latestChangeId(context.db);
       const lastEventId = String(headers['last-event-id'] || latestId);
@@ -33,10 +33,12 @@ export const liveRoutes: Routes = async (api, context) => {
 
       const response = reply.hijack().raw;
       response.writeHead(200, STREAM_HEADERS).write(': open\n\n');
-      await hub.add({ viewer, area, watched: watch, position, response }, latestId).catch((err: unknown) => {
-        log.error({ err }, 'A replay failed');
-        response.end();
-      });
+      await hub
+        .add({ viewer, area, watched: watch, wantsGreeting: greet, position, response }, latestId)
+        .catch((err: unknown) => {
+          log.error({ err }, 'A replay failed');
+          response.end();
+        });
     },
   );
 };

@@ -11,6 +11,7 @@ export interface Stream {
   /** Undefined carries every show. */
   area: Area | undefined;
   watched: string[];
+  wantsGreeting: boolean;
   /** Changes up to this id were replayed, or are known to the client already. */
   position: number;
   response: ServerResponse;

@@ -16,12 +16,20 @@ function newsForAttendees(before: StoredShow, after: StoredShow): string | undef
   return changed.length > 0 ? `Show updated: ${changed.join(', ')}` : undefined;
 }
 
-async function announceEdit(work: Work, before: StoredShow, after: StoredShow) {
-  if (after.hidden !== before.hidden) {
-    const message = after.hidden ? 'Your show was hidden after being reported' : 'Your show is visible again';
-    await sendNotice(work, [after.ownerId], { showId: after.id, message });
+/** One message for each owner, however many of their shows were hidden or brought back. */
+async function tellOwners(work: Work, writes: ShowWrite[]) {
+  const flipped = writes.flatMap(({ before, after }) =>
+    before && after && before.hidden !== after.hidden ? after : [],
+  );
+  for (const [ownerId, { id, hidden }] of new Map(flipped.map((show) => [show.ownerId, show]))) {
+    const count = flipped.filter((show) => show.ownerId === ownerId).length;
+    const subject = count === 1 ? 'Your show was' : `${count} of your shows were`;
+    const message = `${subject} ${hidden ? 'hidden after a report' : 'restored by a moderator'}`;
+    await sendNotice(work, [ownerId], { showId: id, message });
   }
+}
 
+async function tellAttendees(work: Work, before: StoredShow, after: StoredShow) {
   const message = newsForAttendees(before, after);
   if (!message || after.rsvpCount === 0 || phaseOf(after, work.now()) === 'past') return;
   const rsvps = await work.db.selectFrom('rsvps').select('userId').where('showId', '=', after.id).execute();
@@ -63,7 +71,8 @@ async function tellFollowersOf(work: Work, presenterId: string, shows: StoredSho
 }
 
 export async function announce(work: Work, writes: ShowWrite[], tellFollowers: boolean): Promise<void> {
-  for (const { before, after } of writes) if (before && after) await announceEdit(work, before, after);
+  for (const { before, after } of writes) if (before && after) await tellAttendees(work, before, after);
+  await tellOwners(work, writes);
   if (!tellFollowers) return;
 
   for (const presenterId of new Set(writes.flatMap((write) => presenterOf(write) ?? []))) {

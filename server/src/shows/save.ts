@@ -5,7 +5,8 @@ import { batchesOf, insertRows } from '../db/batches';
 import { listInFeed } from '../feed/entries';
 import { describeChange, recordChanges } from '../live/changeLog';
 import { setMediaUses } from '../media/attachments';
-import { letteredFlyers } from '../media/letteredFlyers';
+import { letteredFlyer } from '../media/letteredFlyers';
+import { reorderMarks } from '../social/markOrder';
 import { announce } from './announce';
 import { toRow } from './storedShow';
 import type { StoredShow } from './storedShow';
@@ -31,6 +32,7 @@ async function writeRows(work: Work, writes: ShowWrite[]) {
       await db.updateTable('shows').set(columns).where('id', '=', id).execute();
       await db.deleteFrom('showBands').where('showId', '=', id).execute();
       await db.deleteFrom('feedEntries').where('showId', '=', id).execute();
+      await reorderMarks(work, before, after);
     } else if (before) {
       await db.deleteFrom('shows').where('id', '=', before.id).execute();
     }
@@ -67,10 +69,15 @@ async function finishEdit(work: Work, write: ShowWrite): Promise<ShowWrite> {
   if (!before || !after) return write;
   if (isDeepStrictEqual(before, after)) return { before, after: before };
 
-  const needsLettering = after.flyer.lettered && after.title !== before.title;
-  const flyer =
-    (needsLettering && (await letteredFlyers(work, [after.title])).get(after.title)) || after.flyer;
+  const needsLettering =
+    after.flyer.lettered && after.flyer.url === before.flyer.url && after.title !== before.title;
+  const flyer = needsLettering ? await letteredFlyer(work, after.title) : after.flyer;
   return { before, after: { ...after, flyer, version: before.version + 1, updatedAt: work.now() } };
+}
+
+interface SaveOptions {
+  tellFollowers?: boolean;
+  onProgress?: (saved: number) => void;
 }
 
 /**
@@ -81,7 +88,7 @@ async function finishEdit(work: Work, write: ShowWrite): Promise<ShowWrite> {
 export async function saveShows(
   work: Work,
   writes: ShowWrite[],
-  { tellFollowers = true } = {},
+  { tellFollowers = true, onProgress }: SaveOptions = {},
 ): Promise<StoredShow[]> {
   const saved: StoredShow[] = [];
   const made: ShowWrite[] = [];
@@ -92,6 +99,7 @@ export async function saveShows(
     await writeRows(work, effective);
     saved.push(...finished.map(subjectOf));
     made.push(...effective);
+    onProgress?.(saved.length);
   }
   await announce(work, made, tellFollowers);
   return saved;
