@@ -16,7 +16,7 @@ const UNANSWERED = {
   offline: 'Needs connection',
   timeout: 'The server took too long to answer.',
   unreachable: 'Could not reach the server. Check your connection.',
-  no_server: 'This build has no server address. Set EXPO_PUBLIC_API_URL and build it again.',
+  no_server: 'This build has no server. Set EXPO_PUBLIC_API_URL to its https address and build again.',
 };
 
 export const unanswered = (code: keyof typeof UNANSWERED): RequestFailure =>

@@ -5,3 +5,6 @@ export type Tone =
 export const TAB_BAR_HEIGHT = 76;
 export const POST_BUTTON_RISE = 18;
 export const GUTTER = 20;
+
+/** In a wide browser window the app is a column of this width (the class `max-w-xl`). */
+export const MAX_APP_WIDTH = 576;

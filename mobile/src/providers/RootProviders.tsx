@@ -22,11 +22,13 @@ export function RootProviders({ children }: { children: ReactNode }) {
         <ThemeScope>
           <View className="flex-1 bg-page">
             <View className="w-full max-w-xl flex-1 self-center">
-              <OfflineFrame>{children}</OfflineFrame>
+              <OfflineFrame>
+                {children}
+                <ToastOutlet />
+              </OfflineFrame>
             </View>
           </View>
           {accountId !== undefined && <SignedInServices key={accountId} />}
-          <ToastOutlet />
           <ConfirmationOutlet />
         </ThemeScope>
       </SystemTheme>

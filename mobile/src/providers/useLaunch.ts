@@ -1,5 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
+import { useFilterStore } from '@/store/filterStore';
 import { useOriginStore } from '@/store/originStore';
 import { loadSession, useSessionStore } from '@/store/sessionStore';
 import { useThemeStore } from '@/store/themeStore';
@@ -11,7 +12,8 @@ export function useLaunch(): boolean {
   const hasSession = useSessionStore((state) => state.hasLoaded);
   const hasTheme = useThemeStore((state) => state.hasLoaded);
   const hasOrigin = useOriginStore((state) => state.hasLoaded);
-  const hasLaunched = hasSession && hasTheme && hasOrigin;
+  const hasFilters = useFilterStore((state) => state.hasLoaded);
+  const hasLaunched = hasSession && hasTheme && hasOrigin && hasFilters;
 
   useEffect(() => {
     void loadSession();

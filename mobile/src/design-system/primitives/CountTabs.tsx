@@ -3,7 +3,7 @@ import { joinClasses, PRESSED } from '../recipes';
 import { Text } from './Text';
 
 interface Props<Value> {
-  tabs: readonly { value: Value; label: string; count?: number }[];
+  tabs: readonly { value: Value; label: string; count?: number | string }[];
   value: Value;
   onChange: (value: Value) => void;
 }

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { createContext, type ReactNode, type Ref, use } from 'react';
-import { ScrollView, type ScrollViewProps, View } from 'react-native';
+import { ScrollView, type ScrollViewProps, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { joinClasses } from '../recipes';
-import { GUTTER } from '../tokens';
+import { GUTTER, MAX_APP_WIDTH } from '../tokens';
 import { AboveKeyboard } from './AboveKeyboard';
 import { RoundButton } from './RoundButton';
 import { Text } from './Text';
@@ -13,6 +13,8 @@ export const TabBarCover = createContext(0);
 
 /** The padding that keeps the end of a list clear of the tab bar and the home bar. */
 export const useBottomClearance = (): number => use(TabBarCover) + useSafeAreaInsets().bottom + GUTTER;
+
+export const usePageWidth = (): number => Math.min(useWindowDimensions().width, MAX_APP_WIDTH);
 
 /** A screen opened by a link has nothing behind it, so back leads to the feed. */
 export function goBack(): void {

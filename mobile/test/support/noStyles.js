@@ -1,0 +1,1 @@
+// Class names stay plain props here; the browser tests cover how they look.

@@ -1,0 +1,3 @@
+import { takePicked } from '../device';
+
+export const getDocumentAsync = jest.fn(takePicked);
