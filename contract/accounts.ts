@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { ageLimitField, blankAsNull, clockField, httpsUrlField, idField, textField } from './fields';
+import { instagramHandleField } from './handles';
 import { placeSchema } from './places';
 
 export const ACCOUNT_TYPES = ['fan', 'band', 'venue'] as const;
@@ -61,7 +62,8 @@ const typedPasswordField = z
   .string('Password is required')
   .max(256, 'Password must be at most 256 characters');
 export const newPasswordField = typedPasswordField.min(8, 'Password must be at least 8 characters');
-const displayNameField = textField('Display name', 2, 40);
+export const PROFILE_LIMITS = { displayName: 40, bio: 300 };
+const displayNameField = textField('Display name', 2, PROFILE_LIMITS.displayName);
 
 export const signInSchema = z.object({
   email: emailField,
@@ -81,10 +83,10 @@ export const meChangesSchema = z
   .object({
     displayName: displayNameField,
     accountType: accountTypeSchema,
-    bio: textField('Bio', 0, 300),
+    bio: textField('Bio', 0, PROFILE_LIMITS.bio),
     avatarUrl: blankAsNull(textField('Avatar', 0, 500)),
     homeCity: textField('Home city', 0, 200),
-    instagramHandle: blankAsNull(textField('Instagram handle', 0, 30)),
+    instagramHandle: instagramHandleField,
     spotifyUrl: httpsUrlField('Artist link'),
     pushToken: blankAsNull(textField('Push token', 0, 4096)),
     reminderLeadMinutes: reminderLeadField,

@@ -1,6 +1,15 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { rememberMe } from '@/store/sessionStore';
-import { changeMe, fetchMe } from './accountCalls';
+import { endSession, rememberMe, startSession } from '@/store/sessionStore';
+import {
+  changeMe,
+  changePassword,
+  deleteMe,
+  fetchMe,
+  revokeSession,
+  signIn,
+  signInWithGoogle,
+  signUp,
+} from './accountCalls';
 import { queryClient } from './queryClient';
 
 const ACCOUNT_KEY = ['account'];
@@ -29,3 +38,14 @@ export const useChangeMe = () =>
       void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey.includes(me.id) });
     },
   });
+
+export const useSignIn = () => useMutation({ mutationFn: signIn, onSuccess: startSession });
+export const useSignUp = () => useMutation({ mutationFn: signUp, onSuccess: startSession });
+export const useGoogleSignIn = () => useMutation({ mutationFn: signInWithGoogle, onSuccess: startSession });
+export const useChangePassword = () => useMutation({ mutationFn: changePassword });
+export const useDeleteMe = () => useMutation({ mutationFn: deleteMe, onSuccess: () => endSession('left') });
+
+/** Never waits for the server: with no connection, the phone still forgets the only copy of the token. */
+export async function signOut(): Promise<void> {
+  await Promise.allSettled([revokeSession(), endSession('left')]);
+}
