@@ -1,13 +1,13 @@
 import type { ShowDetail } from '@contract/shows';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { hasFailureCode } from './failures';
 import { findListedShow } from './listedShows';
 import { pagedBy } from './paging';
-import { refreshTab, tabKey } from './profileQueries';
+import { tabKey } from './profileQueries';
 import { queryClient } from './queryClient';
-import { fetchAttendees, fetchShowDetail } from './socialCalls';
+import { reload } from './reload';
+import { fetchAttendees, fetchShowDetail, nullIfGone } from './socialCalls';
 
-const detailKey = (id: string) => ['show', id];
+export const detailKey = (id: string) => ['show', id];
 export const attendeesKey = (id: string) => ['attendees', id];
 
 function detailFromLists(id: string): ShowDetail | undefined {
@@ -17,27 +17,27 @@ function detailFromLists(id: string): ShowDetail | undefined {
   return show && { ...show, owner: null, venue: null, bands: [], going, saved };
 }
 
-/** Until the server answers, and offline, `show` is the copy that a list has, without its accounts. */
+/**
+ * Until the server answers, and offline, `show` is the copy that a list has, without its accounts. It is null once
+ * the show has been deleted or hidden.
+ */
 export function useShowDetail(id: string) {
   const { data, error, refetch } = useQuery({
     queryKey: detailKey(id),
-    queryFn: ({ signal }) => fetchShowDetail(id, signal),
+    queryFn: ({ signal }) => fetchShowDetail(id, signal).catch(nullIfGone),
     staleTime: 0,
     meta: { offline: true },
   });
-  const isGone = hasFailureCode(error, 'not_found');
-  return { show: isGone ? undefined : (data ?? detailFromLists(id)), isGone, error, refetch };
+  return { show: data === undefined ? detailFromLists(id) : data, error, refetch };
 }
 
-/** Shows a change that the server has taken. A read that began before it is replaced by a new one. */
-export async function reviseDetail(id: string, changes: Partial<ShowDetail>): Promise<void> {
-  const queryKey = detailKey(id);
-  await queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData<ShowDetail>(
-    queryKey,
+/** Shows at once a change that the server has taken. */
+export function reviseDetail(id: string, changes: Partial<ShowDetail>): void {
+  queryClient.setQueryData<ShowDetail | null>(
+    detailKey(id),
     (known = detailFromLists(id)) => known && { ...known, ...changes },
   );
-  void queryClient.invalidateQueries({ queryKey });
+  reload(detailKey(id));
 }
 
 export const useAttendees = (id: string) =>

@@ -2,11 +2,11 @@ import type { ShowDetail } from '@contract/shows';
 import { useQuery } from '@tanstack/react-query';
 import { attendeesKey, reviseDetail } from './detailQueries';
 import { refreshTab } from './profileQueries';
-import { queryClient } from './queryClient';
+import { reload } from './reload';
 import { fetchReminders, sendRsvp, sendSave } from './socialCalls';
 import { createToggle } from './toggles';
 
-const REMINDERS_KEY = ['reminders'];
+export const REMINDERS_KEY = ['reminders'];
 
 export const useShowsToRemindOf = () =>
   useQuery({
@@ -16,15 +16,13 @@ export const useShowsToRemindOf = () =>
     meta: { offline: true },
   });
 
-export const refreshReminders = (): void => void queryClient.invalidateQueries({ queryKey: REMINDERS_KEY });
-
 // The wish carries the count, since the live stream may bring the new one before the call has answered.
 const { flip: flipRsvp, useWish: useRsvpWish } = createToggle<{ isOn: boolean; count: number }>(
   async (id, isOn) => {
-    await reviseDetail(id, await sendRsvp(id, isOn));
-    void queryClient.invalidateQueries({ queryKey: attendeesKey(id) });
+    reviseDetail(id, await sendRsvp(id, isOn));
+    reload(attendeesKey(id));
     refreshTab('attending');
-    refreshReminders();
+    reload(REMINDERS_KEY);
   },
 );
 
@@ -38,7 +36,7 @@ export function useRsvp(show: ShowDetail) {
 }
 
 const { flip: flipSave, useWish: useSaveWish } = createToggle(async (id, isOn) => {
-  await reviseDetail(id, await sendSave(id, isOn));
+  reviseDetail(id, await sendSave(id, isOn));
   refreshTab('liked');
 });
 

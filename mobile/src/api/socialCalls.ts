@@ -11,12 +11,19 @@ import type {
   ShowTab,
 } from '@contract/social';
 import { callApi } from './client';
+import { hasFailureCode } from './failures';
 import type { PageRequest } from './paging';
 
 // An id can come from a link, so it is escaped like any other text.
 const showPath = (id: string) => `/shows/${encodeURIComponent(id)}`;
 const userPath = (id: string) => `/users/${encodeURIComponent(id)}`;
 const methodFor = (isOn: boolean) => (isOn ? 'PUT' : 'DELETE');
+
+/** What has been deleted or hidden must leave the cache, and a failed read would leave it there. */
+export function nullIfGone(error: unknown): null {
+  if (hasFailureCode(error, 'not_found')) return null;
+  throw error;
+}
 
 export const fetchShowDetail = (id: string, signal: AbortSignal) =>
   callApi<ShowDetail>('GET', showPath(id), { signal });

@@ -1,0 +1,67 @@
+import type { Notice } from '@contract/notices';
+import { MINUTE_MS } from '@contract/time';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { useNotices } from '@/api/noticeQueries';
+import { LoadedList } from '@/components/lists/LoadedList';
+import { Badge, BlankState, Icon, ListRow, Page } from '@/design-system';
+import { useNow } from '@/hooks/useNow';
+import { targetOf } from '@/push/noticeTarget';
+import { useNoticeStore } from '@/store/noticeStore';
+
+const sayAge = (sent: number, now: number) =>
+  now - sent < MINUTE_MS ? 'Just now' : `${formatDistanceStrict(sent, now)} ago`;
+
+function NoticeRow({ notice, isNew }: { notice: Notice; isNew: boolean }) {
+  const age = useNow((now) => sayAge(Date.parse(notice.createdAt), now));
+  const icon = (
+    <View className="h-11 w-11 items-center justify-center rounded-full bg-chip">
+      <Icon name={notice.kind === 'request' ? 'inbox' : 'bell'} size={18} tone={isNew ? 'accent' : 'muted'} />
+    </View>
+  );
+  return (
+    <ListRow
+      leading={icon}
+      title={notice.showTitle}
+      detail={`${notice.message}\n${age}`}
+      trailing={
+        isNew ? (
+          <View>
+            <Badge label="New" tone="onAccent" />
+          </View>
+        ) : undefined
+      }
+      onPress={() => router.push(targetOf(notice))}
+    />
+  );
+}
+
+export function MessagesScreen() {
+  const notices = useNotices();
+  const [readBefore] = useState(() => Number(useNoticeStore.getState().lastReadId));
+  const newestId = notices.data?.[0]?.id;
+  useEffect(() => {
+    if (newestId) useNoticeStore.setState({ lastReadId: newestId });
+  }, [newestId]);
+
+  return (
+    <Page title="Messages" hasBack scrolls={false}>
+      <LoadedList
+        source={notices}
+        data={notices.data}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <NoticeRow notice={item} isNew={Number(item.id) > readBefore} />}
+        blank={
+          <BlankState
+            icon="bell"
+            title="No messages yet"
+            message="RSVP to a show or follow a band, and their news arrives here."
+            action={{ label: 'Find shows', onPress: () => router.dismissTo('/') }}
+          />
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,16 @@
+import { Callout } from '@/design-system';
+import { turnOnNotifications, usePushPermission } from '@/push/permission';
+
+export function RemindersOffBanner() {
+  const isOff = usePushPermission(({ isAllowed }) => isAllowed === false);
+  if (!isOff) return null;
+  return (
+    <Callout
+      tone="warning"
+      icon="bell-off"
+      title="Reminders are off"
+      message="Allow notifications to get one before each show."
+      action={{ label: 'Turn on', onPress: turnOnNotifications }}
+    />
+  );
+}
