@@ -4,9 +4,12 @@ import { RequestFailure } from '@/api/failures';
 import type { LocalFile } from './appendFile';
 import { readAsset } from './readAsset';
 
-export interface PickedMedia extends LocalFile {
-  kind: Media['kind'];
-}
+/** The server judges media by its bytes, so a name and a type need say nothing. */
+export const fileOf = (uri: string): LocalFile => ({
+  uri,
+  name: 'upload',
+  mimeType: 'application/octet-stream',
+});
 
 /** The refusal that the server would give, without the wait for an upload. */
 const unfit = (message: string) => new RequestFailure(422, 'unfit_file', message);
@@ -15,17 +18,17 @@ function unreadable(): never {
   throw unfit('That file could not be opened. Choose another.');
 }
 
-async function prepare(asset: ImagePickerAsset, kind: Media['kind']): Promise<PickedMedia> {
+async function prepare(asset: ImagePickerAsset, kind: Media['kind']): Promise<LocalFile> {
   if ((asset.type === 'video') !== (kind === 'video'))
     throw unfit(`Choose ${kind === 'video' ? 'a video' : 'an image'}`);
   const { uri, bytes = 0, seconds = 0 } = await readAsset(asset).catch(unreadable);
   const problem = sizeProblem(kind, bytes) ?? lengthProblem(seconds);
   if (problem) throw unfit(problem);
-  return { kind, uri, name: kind, mimeType: 'application/octet-stream' };
+  return fileOf(uri);
 }
 
 /** Opens the system's photo picker, which needs no permission. Gives nothing if the user backs out. */
-export async function pickMedia(kind: Media['kind'], atMost = 1): Promise<PickedMedia[]> {
+export async function pickMedia(kind: Media['kind'], atMost = 1): Promise<LocalFile[]> {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: kind === 'video' ? 'videos' : 'images',
     allowsMultipleSelection: atMost > 1,
@@ -34,7 +37,7 @@ export async function pickMedia(kind: Media['kind'], atMost = 1): Promise<Picked
     videoExportPreset: VideoExportPreset.H264_960x540,
   }).catch(unreadable);
 
-  const picked: PickedMedia[] = [];
+  const picked: LocalFile[] = [];
   for (const asset of assets?.slice(0, atMost) ?? []) picked.push(await prepare(asset, kind));
   return picked;
 }

@@ -1,0 +1,110 @@
+import { SHOW_LIMITS } from '@contract/showInput';
+import type { Show } from '@contract/shows';
+import { type ReactNode, useRef } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { type ScrollView, View } from 'react-native';
+import { useIsOnline } from '@/api/connection';
+import { OverlapWarning } from '@/components/calendar/OverlapWarning';
+import { Button, FormFailure, Page, Section } from '@/design-system';
+import { clashQueryOf } from '@/posting/requests';
+import { CardPreview } from './CardPreview';
+import { ScrollToField, TextEntry, useChangeEntries, useEntries } from './Entry';
+import { AboutFields, TicketFields } from './extraFields';
+import { FlyerField } from './FlyerField';
+import { LineupField } from './LineupField';
+import { RepeatFields } from './RepeatFields';
+import type { useShowForm } from './useShowForm';
+import { WhenFields } from './WhenFields';
+import { WhereFields } from './WhereFields';
+
+function TitleField() {
+  const change = useChangeEntries();
+  const reletter = () => change(({ flyer, look }) => (flyer?.lettered && look === null ? { look: 0 } : {}));
+  return (
+    <TextEntry
+      name="title"
+      label="Title"
+      placeholder="Who is playing?"
+      autoCapitalize="words"
+      limit={SHOW_LIMITS.title}
+      onChangeText={reletter}
+    />
+  );
+}
+
+function Overlaps({ exceptId }: { exceptId?: string }) {
+  const query = useEntries(clashQueryOf);
+  return (
+    <OverlapWarning
+      query={query && { ...query, exceptId }}
+      skipNights={useEntries(({ skipNights }) => skipNights)}
+    />
+  );
+}
+
+interface Props extends ReturnType<typeof useShowForm> {
+  /** The show that is being edited. */
+  show?: Show;
+  subtitle?: string;
+  /** Goes above the fields. */
+  children?: ReactNode;
+}
+
+export function ShowForm({ form, submit, isBusy, failure, show, subtitle, children }: Props) {
+  const isOnline = useIsOnline();
+  const page = useRef<ScrollView>(null);
+  const fields = useRef<View>(null);
+  const scrollTo = (field: View) => {
+    if (fields.current) field.measureLayout(fields.current, (_x, y) => page.current?.scrollTo({ y }));
+  };
+
+  const action = show ? 'Save' : 'Publish';
+  const footer = (
+    <>
+      <FormFailure {...failure} />
+      <Button
+        label={isOnline ? action : 'Needs connection'}
+        disabled={!isOnline}
+        isBusy={isBusy}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <ScrollToField value={scrollTo}>
+        <Page
+          title={show ? 'Edit show' : 'Post a show'}
+          subtitle={subtitle}
+          hasBack
+          footer={footer}
+          scrollRef={page}
+        >
+          <View
+            ref={fields}
+            collapsable={false}
+            className="gap-7"
+            style={{ pointerEvents: isBusy ? 'none' : 'auto' }}
+          >
+            <View className="gap-4">
+              {children}
+              <TitleField />
+              <FlyerField />
+            </View>
+            <WhereFields />
+            <Section title="When">
+              <WhenFields />
+              {!show && <RepeatFields />}
+              <Overlaps exceptId={show?.id} />
+            </Section>
+            <CardPreview rsvpCount={show?.rsvpCount} />
+            <LineupField />
+            <TicketFields />
+            <AboutFields />
+          </View>
+        </Page>
+      </ScrollToField>
+    </FormProvider>
+  );
+}
