@@ -4,6 +4,7 @@ import { type ProfileDetail, SHOW_TABS, type ShowTab } from '@contract/social';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useTab } from '@/api/profileQueries';
+import { VenueCalendar } from '@/components/calendar/VenueCalendar';
 import { LoadedList } from '@/components/lists/LoadedList';
 import { RemindersOffBanner } from '@/components/messages/RemindersOffBanner';
 import { CountTabs, GUTTER, useBottomClearance } from '@/design-system';
@@ -70,6 +71,7 @@ export function ProfileTabs(props: Props) {
   return (
     <ScrollView contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: clearance }}>
       {header}
+      <VenueCalendar accountId={profile.id} />
     </ScrollView>
   );
 }

@@ -10,6 +10,7 @@ import { ShowBadges } from '@/components/feed/ShowBadges';
 import { Avatar, Badge, Icon, ListRow, Text } from '@/design-system';
 import { useNow } from '@/hooks/useNow';
 import { READER_LOCALE, sayClock, sayDay, sayTime } from '@/utils/readerWords';
+import { ManageControls } from './ManageControls';
 
 const FACES_SHOWN = 3;
 
@@ -50,6 +51,7 @@ export function ShowFacts({ show }: { show: ShowDetail }) {
     <View className="gap-2">
       <ShowBadges show={show} />
       <Text variant="title">{show.title}</Text>
+      <ManageControls show={show} />
       <View>
         <ListRow
           icon="calendar"
