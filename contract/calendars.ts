@@ -60,6 +60,8 @@ export const HOST_EDITS: readonly string[] = [
   'version',
 ] satisfies (keyof ShowEdit)[];
 
+export const moveSchema = z.object({ night: dayField });
+
 export const clashQuerySchema = z.object({
   placeId: idField,
   startsAt: timeField('Start'),

@@ -19,7 +19,7 @@ import type { ShowTimes } from '../shows/timing';
 import { wallTimeAt } from '../zones';
 import { calendarEntries, instantsAround } from './entries';
 
-const SAME_PLACE_KM = 0.15;
+export const SAME_PLACE_KM = 0.15;
 const SAME_PLACE_DEGREES = SAME_PLACE_KM / 111;
 const MOST_LISTED = 20;
 

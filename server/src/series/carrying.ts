@@ -75,6 +75,7 @@ function carryTo(date: StoredShow, own: Part[], carried: Carried): StoredShow {
     if (carried.parts.includes(part) && !kept.includes(part))
       Object.assign(result, DETAILS[part](carried.source));
   }
+  if (carried.parts.includes('startsAt') && !kept.includes('startsAt')) result.timeTba = false;
   return result;
 }
 

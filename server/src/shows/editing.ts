@@ -1,5 +1,8 @@
 import { HOST_EDITS, roleIn } from '@contract/calendars';
+import { wallTimeOnNight } from '@contract/nights';
 import type { ShowEdit } from '@contract/showInput';
+import { clockOf } from '@contract/time';
+import type { Day } from '@contract/time';
 import type { Viewer } from '../accounts/sessions';
 import { saveListings, withConsent, withVenue } from '../calendars/venueLink';
 import { saveCorrections } from '../calendars/venueRequests';
@@ -61,6 +64,16 @@ export async function editShow(
   if (series && template)
     await replaceTemplate(work, series, isOwner ? withConsent(series.template, template) : template);
   return save(writes);
+}
+
+/** Puts one date on another night at the same times. A show whose time is unknown stays so. */
+export async function moveShow(work: Work, viewer: Viewer, id: string, night: Day): Promise<StoredShow> {
+  const before = await requireOwnShow(work, viewer, id);
+  const edit = { startsAt: wallTimeOnNight(night, clockOf(before.startsAtLocal)) };
+  checkEditable(before, viewer, edit);
+  const after = { ...(await draftEdit(work, before, edit)), timeTba: before.timeTba };
+  await keepAsOwn(work, before, partsChanged(before, after, edit));
+  return asSaved(before, await saveListings(work, [{ before, after }]));
 }
 
 const cancellationOf = (before: StoredShow) => ({ before, after: { ...before, cancelled: true } });

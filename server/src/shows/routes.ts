@@ -1,11 +1,12 @@
 import * as z from 'zod';
+import { moveSchema } from '@contract/calendars';
 import { idParamsSchema as params, textField } from '@contract/fields';
 import { scopeQuerySchema } from '@contract/series';
 import { newShowSchema, showEditSchema } from '@contract/showInput';
 import { showDetailSchema, showSchema } from '@contract/shows';
 import type { Routes } from '../http/api';
 import { detailOf } from './detail';
-import { cancelShow, deleteShow, editShow } from './editing';
+import { cancelShow, deleteShow, editShow, moveShow } from './editing';
 import { postShow } from './posting';
 import { requireShow } from './queries';
 import { toShow } from './storedShow';
@@ -42,6 +43,20 @@ export const showRoutes: Routes = (api, context) => {
     },
     async ({ viewer, params, query, body }) =>
       toShow(await context.write((work) => editShow(work, viewer, { ...params, ...query }, body))),
+  );
+
+  api.post(
+    '/shows/:id/move',
+    {
+      schema: {
+        summary: 'Move a show to another night, at the same times',
+        params,
+        body: moveSchema,
+        response: { 200: showSchema },
+      },
+    },
+    async ({ viewer, params, body }) =>
+      toShow(await context.write((work) => moveShow(work, viewer, params.id, body.night))),
   );
 
   api.post(

@@ -1,0 +1,1 @@
+export { VenueSetupScreen as default } from '@/components/calendar/VenueSetupScreen';
