@@ -68,7 +68,9 @@ export class LiveConnection {
     this.close();
     if (!this.scope) return;
     const { area, watch } = this.scope;
-    const url = serverUrl(withQuery('/shows/stream', { ...area, watch: watch.join() || undefined }));
+    const url = serverUrl(
+      withQuery('/shows/stream', { ...area, watch: watch.join() || undefined, greet: true }),
+    );
     const headers: Record<string, string> = { Authorization: `Bearer ${this.token}` };
     if (this.position !== undefined) headers['Last-Event-ID'] = String(this.position);
 

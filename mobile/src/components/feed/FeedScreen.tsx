@@ -54,7 +54,7 @@ export function FeedScreen() {
 
   return (
     <Page scrolls={false}>
-      <View className="mb-2 mt-3 min-h-[50px] flex-row items-center gap-2 px-5">
+      <View className="mb-2 mt-3 min-h-[50px] flex-row items-center gap-1 px-5 min-[360px]:gap-2">
         {searchText === undefined ? (
           <>
             <View className="flex-1 items-start">

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
 import { useAccountSearch } from '@/api/profileQueries';
-import { Avatar, ListRow, Text } from '@/design-system';
+import { ACCOUNT_TYPE_NAMES, PersonRow } from '@/components/profile/PersonRow';
+import { Text } from '@/design-system';
 
 const MOST_ACCOUNTS = 4;
 
@@ -13,17 +13,10 @@ export function MatchingAccounts({ text }: { text: string }) {
       <Text variant="section" className="pb-1.5">
         Bands and venues
       </Text>
-      {accounts.map(({ id, displayName, accountType, avatarUrl, place, homeCity }) => (
-        <ListRow
-          key={id}
-          title={displayName}
-          detail={[accountType === 'venue' ? 'Venue' : 'Band', place?.town ?? homeCity]
-            .filter(Boolean)
-            .join(' · ')}
-          leading={<Avatar name={displayName} url={avatarUrl} />}
-          onPress={() => router.navigate(`/people/${id}`)}
-        />
-      ))}
+      {accounts.map((account) => {
+        const details = [ACCOUNT_TYPE_NAMES[account.accountType], account.place?.town ?? account.homeCity];
+        return <PersonRow key={account.id} person={account} detail={details.filter(Boolean).join(' · ')} />;
+      })}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { Badge, joinClasses, type Tone } from '@/design-system';
 import { useNow } from '@/hooks/useNow';
 
-const MARK_TONES: Record<ShowMark, Tone> = {
+export const MARK_TONES: Record<ShowMark, Tone> = {
   Hidden: 'violet',
   Cancelled: 'danger',
   'Sold out': 'warning',

@@ -18,7 +18,7 @@ interface Props {
   onPress?: () => void;
 }
 
-// The text is never taller than the flyer, so an edit does not move the cards below.
+// The flyer is as tall as the fullest text, so that an edit does not move the cards below.
 export const CARD_FLYER = 'h-[125px] w-[100px]';
 export const CARD_BOX = 'flex-row gap-3.5 py-[7px]';
 
@@ -31,7 +31,7 @@ function Billing({ show, distanceKm }: Pick<Props, 'show' | 'distanceKm'>) {
         variant="label"
         weight="semibold"
         tone={show.status === 'active' ? 'info' : 'muted'}
-        numberOfLines={1}
+        numberOfLines={2}
       >
         {sayWhen(show)}
       </Text>
