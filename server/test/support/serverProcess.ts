@@ -11,8 +11,8 @@ const COMMAND = resolve(existsSync('server') ? '.' : '..', 'dist/server/main.js'
 const OUTPUT_KEPT = 200_000;
 
 /** Starts the built `local-gigs` with these settings and no others. */
-function launch(args: string[], env: Environment) {
-  const child = spawn(process.execPath, [COMMAND, ...args], { env: { PATH: process.env.PATH, ...env } });
+function launch(args: string[], env: Environment, command = COMMAND) {
+  const child = spawn(process.execPath, [command, ...args], { env: { PATH: process.env.PATH, ...env } });
   const printed = { stdout: '', stderr: '' };
   for (const name of ['stdout', 'stderr'] as const) {
     child[name]
@@ -29,11 +29,11 @@ export function runCommand(args: string[], env: Environment, input = '') {
   return exited;
 }
 
-async function serve(args: string[], env: Environment) {
-  const running = launch(['serve', ...args], env);
+async function serve(args: string[], env: Environment, command: string) {
+  const running = launch(['serve', ...args], env, command);
   const url = await new Promise<string>((resolveUrl, reject) => {
     running.child.stdout.on('data', function findUrl() {
-      const found = /running at (\S+)\n/.exec(running.printed.stdout)?.[1];
+      const found = /running at (\S+) /.exec(running.printed.stdout)?.[1];
       if (!found) return;
       running.child.stdout.off('data', findUrl);
       resolveUrl(found);
@@ -44,10 +44,14 @@ async function serve(args: string[], env: Environment) {
 }
 
 /** The real server in a process of its own, on a new store unless `env` names one with DATA_DIR. */
-export async function startServerProcess({ env: given = {} as Environment, args = [] as string[] } = {}) {
+export async function startServerProcess({
+  env: given = {} as Environment,
+  args = [] as string[],
+  command = COMMAND,
+} = {}) {
   const store = given.DATA_DIR ? undefined : await createScratchStore();
   const env: Environment = { PORT: '0', RATE_LIMITS: 'off', ...store?.env, ...given };
-  let running = await serve(args, env);
+  let running = await serve(args, env, command);
   const { url } = running;
 
   function kill(signal: NodeJS.Signals = 'SIGKILL') {
@@ -63,7 +67,7 @@ export async function startServerProcess({ env: given = {} as Environment, args 
     kill,
     /** Starts again after `kill`, on the same port and store. */
     async start() {
-      running = await serve(args, { ...env, PORT: new URL(url).port });
+      running = await serve(args, { ...env, PORT: new URL(url).port }, command);
     },
     async close() {
       await kill();
