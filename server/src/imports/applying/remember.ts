@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { v7 as newId } from 'uuid';
+import { groupBy } from '@contract/lists';
 import { DAY_MS } from '@contract/time';
 import type { Work } from '../../context';
 import { batchesOf } from '../../db/batches';
-import { groupBy } from '../planning/pairing';
 import type { Plan, Step } from '../planning/plan';
 import { fingerprintOf, marksOf, saveTracks } from '../planning/tracks';
 import type { Track } from '../planning/tracks';

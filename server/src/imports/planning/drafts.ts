@@ -20,6 +20,7 @@ const COLUMNS_BEHIND: [keyof Terms, SheetField[]][] = [
   ['lengthMs', ['endTime']],
   ['doorsLeadMs', ['doors']],
   ['lineup', ['lineup', 'support']],
+  ['genres', ['genres']],
   ['price', ['price']],
   ['ageLimit', ['ages']],
   ['ticketUrl', ['ticketUrl']],

@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { haversineKm } from '@contract/geo';
+import { groupBy } from '@contract/lists';
 import { TOWN_REACH_KM } from '@contract/places';
 import { nightOf } from '@contract/nights';
 import { DAY_MS, HOUR_MS } from '@contract/time';
@@ -9,7 +10,6 @@ import { findShows } from '../../shows/queries';
 import type { StoredShow } from '../../shows/storedShow';
 import type { Draft } from './drafts';
 import { areAlike } from './likeness';
-import { groupBy } from './pairing';
 
 const SAME_PLACE_KM = 0.15;
 const SAME_PLACE_DEGREES = { lat: 0.0014, lng: 0.005 };

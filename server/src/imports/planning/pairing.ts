@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { groupBy } from '@contract/lists';
 import type { ListingEntry } from '../readers/types';
 import { areAlike } from './likeness';
 import type { Marks, Track } from './tracks';
@@ -17,15 +18,6 @@ export interface Clue {
   /** Where a track's signature is not made as an entry's is. */
   trackSignature?(track: Track): string;
   fits?(suitor: Suitor, track: Track): boolean;
-}
-
-export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
-  return groups;
 }
 
 /** Tries each clue in turn on what the earlier ones left. Two suitors for one track get neither. */

@@ -1,7 +1,8 @@
+import { groupBy } from '@contract/lists';
 import { batchesOf } from '../../db/batches';
 import type { ListingEntry } from '../readers/types';
 import type { Reading } from '../readings';
-import { SURE_CLUES, groupBy, likeTitles, likelyClues, pairUp } from './pairing';
+import { SURE_CLUES, likeTitles, likelyClues, pairUp } from './pairing';
 import type { Suitor } from './pairing';
 import { marksOf } from './tracks';
 import type { Source, Track } from './tracks';

@@ -16,7 +16,7 @@ import type { Spot } from './spots';
 /** What a file can say of a show, in parts that the file and the app can each change without the others. */
 export interface Terms extends Pick<
   StoredShow,
-  'title' | 'venueName' | 'description' | 'price' | 'ageLimit' | 'ticketUrl' | 'soldOut'
+  'title' | 'venueName' | 'description' | 'price' | 'ageLimit' | 'ticketUrl' | 'soldOut' | 'genres'
 > {
   night: Day | null;
   /** Null is Time TBA. */
@@ -36,6 +36,7 @@ export const TERM_LABELS: Record<keyof Terms, string> = {
   venueName: 'venue',
   place: 'address',
   lineup: 'line-up',
+  genres: 'genres',
   price: 'price',
   ageLimit: 'age limit',
   ticketUrl: 'ticket link',
@@ -84,6 +85,7 @@ export function termsOfEntry(entry: ListingEntry, spot: Spot, owner: UserRow, zo
     venueName: spot.venueName,
     place: spot.place,
     lineup: lineupOf(entry, owner),
+    genres: entry.genres,
     price: entry.price ?? null,
     ageLimit: entry.minAge ?? (spot.isOwn ? owner.ageLimit : null),
     ticketUrl: entry.ticketUrl ?? null,
@@ -93,21 +95,12 @@ export function termsOfEntry(entry: ListingEntry, spot: Spot, owner: UserRow, zo
 }
 
 export function termsOfShow(show: StoredShow): Terms {
-  const {
-    title,
-    venueName,
-    price,
-    ageLimit,
-    ticketUrl,
-    soldOut,
-    description,
-    startsAt,
-    endsAt,
-    doorsAtLocal,
-  } = show;
+  const { title, venueName, genres, price, ageLimit, ticketUrl, soldOut, description } = show;
+  const { startsAt, endsAt, doorsAtLocal } = show;
   return {
     title,
     venueName,
+    genres,
     price,
     ageLimit,
     ticketUrl,

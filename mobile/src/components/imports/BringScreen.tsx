@@ -1,0 +1,99 @@
+import { isPoster } from '@contract/accounts';
+import { Redirect } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { describeFailure } from '@/api/failures';
+import { previewFile } from '@/api/importCalls';
+import { reloadImports, useCalendarLink, usePreviewCall } from '@/api/importQueries';
+import {
+  Button,
+  FailedState,
+  FormFailure,
+  ListRow,
+  Page,
+  ProgressBar,
+  showFailure,
+  Skeleton,
+  Text,
+} from '@/design-system';
+import type { LocalFile } from '@/platform/appendFile';
+import { pickDocument } from '@/platform/pickDocument';
+import { useMe } from '@/store/sessionStore';
+import { LinkedCalendar } from './LinkedCalendar';
+import { RecentImports } from './RecentImports';
+import { LinkSheet, openPreview, PasteSheet } from './sourceSheets';
+
+function FileChooser() {
+  const [sent, setSent] = useState(0);
+  const { mutate, isPending, error, variables } = usePreviewCall((file: LocalFile) =>
+    previewFile(file, setSent),
+  );
+  function send(file: LocalFile | undefined) {
+    setSent(0);
+    if (file) mutate(file, { onSuccess: openPreview });
+  }
+  return (
+    <View className="gap-3">
+      <Text>
+        Bring in the dates that you already keep. You see every row before anything is published, and
+        importing again only updates what changed.
+      </Text>
+      <Button
+        label={isPending ? 'Reading your file' : 'Choose a file'}
+        icon="upload"
+        isBusy={isPending}
+        onPress={() => pickDocument().then(send, showFailure)}
+      />
+      {isPending ? (
+        <ProgressBar label="Uploading" fraction={sent} />
+      ) : (
+        <Text variant="caption" className="text-center">
+          A calendar (.ics) or a sheet (.xlsx, CSV, TSV)
+        </Text>
+      )}
+      <FormFailure
+        message={error ? describeFailure(error) : undefined}
+        cause={error}
+        onRetry={() => send(variables)}
+      />
+    </View>
+  );
+}
+
+export function BringScreen() {
+  const [sheet, setSheet] = useState<'paste' | 'link'>();
+  const { data, error } = useCalendarLink();
+  const close = () => setSheet(undefined);
+  if (!isPoster(useMe())) return <Redirect href="/" />;
+  return (
+    <Page hasBack title="Import a calendar">
+      <FileChooser />
+      <View>
+        <ListRow
+          icon="clipboard"
+          title="Paste rows"
+          detail="Straight from a spreadsheet"
+          onPress={() => setSheet('paste')}
+        />
+        {data?.link === null && (
+          <ListRow
+            icon="link"
+            title="Link a calendar"
+            detail="Google, Outlook, iCloud or your website, kept in step"
+            onPress={() => setSheet('link')}
+          />
+        )}
+        {!data &&
+          (error ? (
+            <FailedState error={error} onRetry={reloadImports} />
+          ) : (
+            <Skeleton className="mt-2 h-11" />
+          ))}
+      </View>
+      {data?.link && <LinkedCalendar link={data.link} />}
+      <RecentImports />
+      <PasteSheet isOpen={sheet === 'paste'} onClose={close} />
+      <LinkSheet isOpen={sheet === 'link'} onClose={close} />
+    </Page>
+  );
+}
