@@ -1,20 +1,25 @@
 import { MAX_URL_LENGTH, ageLimitField, isHttpsUrl } from '@contract/fields';
 import { SHOW_LIMITS } from '@contract/showInput';
-import { FREE_PRICE, isFree } from '@contract/shows';
+import { FREE_PRICE, GENRES, isFree } from '@contract/shows';
+import type { Genre } from '@contract/shows';
+import { foldText } from '@contract/text';
 import { stated } from './location';
 import { descriptionMarkers, splitMarkers, withheldFor } from './markers';
 import type { Marker } from './markers';
-import { plainLine, plainText, quoted, shorten } from './text';
+import { plainLine, plainText, quoted, shorten, typedText } from './text';
 import type { ListedPlace, ListingDetails } from './types';
 
 /** An entry's fields as the file has them. What it lacks is empty. */
 interface WrittenDetails {
+  /** The text was a show's already, so nothing in it is markup or a marker. */
+  isExact?: boolean;
   title: string;
   description: string;
   place: ListedPlace;
   lineup: string[];
   price: string;
   ages: string;
+  genres: string;
   ticketUrl: string;
   imageUrl: string;
   markers: Marker[];
@@ -46,12 +51,37 @@ function minAgeOf(ages: string): number | undefined {
   return ageLimitField.safeParse(Number(/\d+/.exec(ages)?.[0])).data ?? undefined;
 }
 
-export function listingDetails(written: WrittenDetails): ListingDetails {
-  const notes: string[] = [];
+function genresIn(list: string): Genre[] {
+  if (!list) return [];
+  const named = plainLine(list)
+    .split(/[,;/&|]/)
+    .map(foldText);
+  const genres = named.flatMap((name) =>
+    GENRES.filter((genre) => ` ${name} `.includes(` ${genre.replace('-', ' ')} `)),
+  );
+  return [...new Set(genres)].slice(0, SHOW_LIMITS.genres);
+}
+
+function readText(written: WrittenDetails) {
+  if (written.isExact) {
+    const { title, description, price, markers } = written;
+    return {
+      title: typedText(title),
+      description: typedText(description),
+      price: typedText(price) || undefined,
+      markers,
+    };
+  }
   const { title, markers } = splitMarkers(plainLine(written.title));
   const description = plainText(written.description);
   markers.push(...written.markers, ...descriptionMarkers(description));
   const price = priceOf(written.price || (PRICE_LINE.exec(description)?.[1] ?? ''));
+  return { title, description, price, markers };
+}
+
+export function listingDetails(written: WrittenDetails): ListingDetails {
+  const notes: string[] = [];
+  const { title, description, price, markers } = readText(written);
   const { place, lineup, imageUrl } = written;
   if (lineup.length > SHOW_LIMITS.acts) notes.push(`Only the first ${SHOW_LIMITS.acts} acts are listed.`);
   const venue = place.venue && fitted(place.venue, SHOW_LIMITS.venueName, 'venue name', notes);
@@ -61,6 +91,7 @@ export function listingDetails(written: WrittenDetails): ListingDetails {
     lineup: lineup.slice(0, SHOW_LIMITS.acts).map((act) => shorten(act, SHOW_LIMITS.actName)),
     price: price && fitted(price, SHOW_LIMITS.price, 'price', notes),
     minAge: minAgeOf(written.ages),
+    genres: genresIn(written.genres),
     ticketUrl: ticketLink(written.ticketUrl.slice(0, MAX_URL_LENGTH + 1), notes),
     imageUrl:
       imageUrl.length <= MAX_URL_LENGTH && /^https?:\/\/\P{Cc}+$/iu.test(imageUrl) ? imageUrl : undefined,

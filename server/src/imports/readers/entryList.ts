@@ -69,6 +69,7 @@ export class EntryList {
       lineup: details.lineup,
       price: details.price,
       minAge: details.minAge,
+      genres: details.genres,
       ticketUrl: details.ticketUrl,
       imageUrl: details.imageUrl,
       description: details.description,

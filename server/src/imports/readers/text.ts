@@ -72,6 +72,9 @@ export function plainText(source: string): string {
     .trim();
 }
 
+/** For text that is known to hold no markup. */
+export const typedText = (source: string): string => source.replaceAll('\0', '').trim();
+
 const LONGEST_LINE = 500;
 
 export const plainLine = (source: string): string =>

@@ -1,4 +1,5 @@
 import type { ColumnMapping, DateOrder, DateQuestion, SheetColumn } from '@contract/sheets';
+import type { Genre } from '@contract/shows';
 
 export interface ReadOptions {
   /** Milliseconds since 1970, like `from` and `to`. Dates with no year are placed around it. */
@@ -44,6 +45,7 @@ export interface ListingDetails {
   price: string | undefined;
   /** The youngest age let in: 0 is all ages. */
   minAge: number | undefined;
+  genres: Genre[];
   ticketUrl: string | undefined;
   /** http or https. */
   imageUrl: string | undefined;

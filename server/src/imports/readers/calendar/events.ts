@@ -2,14 +2,13 @@ import { DAY_MS, MINUTE_MS } from '@contract/time';
 import ICAL from 'ical.js';
 import { clocksInTitle } from '../clocks';
 import type { WrittenClocks } from '../clocks';
-import { listingDetails } from '../details';
-import { coordinatesInLink, coordinatesOf, splitLocation } from '../location';
 import type { Marker } from '../markers';
 import { plainLine } from '../text';
 import { listedTimes, spanOnDay, timeToBeAnnounced } from '../times';
 import type { ListedPlace, ListingDetails, ListingTimes } from '../types';
 import { unknownZoneNote } from '../zoneNames';
 import type { Component } from './components';
+import { eventDetails } from './eventDetails';
 import { OWN_PROPERTIES } from './ownProperties';
 import { onClockOf, stampOf } from './stamps';
 import type { CalendarZones, Stamp } from './stamps';
@@ -19,29 +18,6 @@ export interface CalendarContext {
   zones: CalendarZones;
   /** A calendar names the same few places again and again. */
   places: Map<string, ListedPlace>;
-}
-
-const IMAGE_PROPERTIES = ['IMAGE', 'X-TKF-FEATURED-IMAGE', 'X-LIVEWHALE-IMAGE', 'X-WP-IMAGES-URL'];
-
-function imageOf(lines: Component): string {
-  const named = IMAGE_PROPERTIES.find((name) => lines.has(name));
-  if (named) return /https?:[^;\s]+/.exec(lines.value(named))?.[0] ?? '';
-  const attached = lines
-    .all('ATTACH')
-    .find(
-      ({ parameters, value }) =>
-        parameters.fmttype?.startsWith('image/') ?? /\.(?:jpe?g|png|webp|gif)\b/i.test(value),
-    );
-  return attached?.value ?? '';
-}
-
-function placeOf(lines: Component, places: CalendarContext['places']): ListedPlace {
-  const location = lines.value('LOCATION');
-  const place = places.get(location) ?? splitLocation(location);
-  places.set(location, place);
-  if (lines.has('GEO')) return { ...place, ...coordinatesOf(...lines.value('GEO').split(';')) };
-  const pin = lines.value('X-APPLE-STRUCTURED-LOCATION');
-  return pin ? { ...place, ...coordinatesInLink(pin) } : place;
 }
 
 const isPrivate = (lines: Component) => /^(?:private|confidential)/i.test(lines.value('CLASS'));
@@ -92,8 +68,12 @@ export class CalendarEvent {
     return Number(this.lines.value('SEQUENCE')) || 0;
   }
 
+  private writtenTitle(): string {
+    return this.lines.value('SUMMARY') || (this.series?.writtenTitle() ?? '');
+  }
+
   summary(): string {
-    return plainLine(this.lines.value('SUMMARY')) || (this.series?.summary() ?? '');
+    return plainLine(this.writtenTitle());
   }
 
   /** The event's times on the date that starts at `wall`. */
@@ -122,25 +102,7 @@ export class CalendarEvent {
 
   details(): ListingDetails {
     if (this.known) return this.known;
-    const { lines } = this;
-    // In a calendar that this server wrote, the standard properties are dressed for calendar programs.
-    const isOwn = lines.has(OWN_PROPERTIES.description);
-    const details = listingDetails({
-      title: this.summary(),
-      description: isOwn
-        ? lines.value(OWN_PROPERTIES.description)
-        : lines.value('DESCRIPTION') || lines.value('X-ALT-DESC'),
-      place: placeOf(lines, this.context.places),
-      lineup: lines
-        .all(OWN_PROPERTIES.act)
-        .map(({ value }) => plainLine(value))
-        .filter(Boolean),
-      price: lines.value(OWN_PROPERTIES.price),
-      ages: lines.value(OWN_PROPERTIES.ageLimit),
-      ticketUrl: lines.value(isOwn || lines.has(OWN_PROPERTIES.tickets) ? OWN_PROPERTIES.tickets : 'URL'),
-      imageUrl: imageOf(lines),
-      markers: this.markers(),
-    });
+    const details = eventDetails(this.lines, this.context.places, this.writtenTitle(), this.markers());
     const days = Math.round(this.length / DAY_MS);
     if (this.titleClocks && days > 1)
       details.notes.push(`It lasts ${days} days, and is listed on the first.`);

@@ -3,7 +3,8 @@
  * The last two are spelled as WordPress calendars spell them.
  */
 export const OWN_PROPERTIES = {
-  description: 'X-LOCAL-GIGS-DESCRIPTION',
+  /** On every event that this server writes. */
+  venue: 'X-LOCAL-GIGS-VENUE',
   act: 'X-LOCAL-GIGS-ACT',
   doors: 'X-LOCAL-GIGS-DOORS',
   ageLimit: 'X-LOCAL-GIGS-AGE-LIMIT',
@@ -11,3 +12,6 @@ export const OWN_PROPERTIES = {
   price: 'X-COST',
   tickets: 'X-TICKETS-URL',
 } as const;
+
+/** What a published event's title begins with in these states. */
+export const OWN_PREFIXES = { cancelled: 'Cancelled: ', soldOut: 'Sold out: ' };

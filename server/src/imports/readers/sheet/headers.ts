@@ -51,6 +51,7 @@ const HEADER_WORDS: [SheetField, RegExp][] = [
   ['day', is('day|night|dia|jour|tag|dag|giorno')],
   ['month', is('month|mes|mois|monat')],
   ['year', is('year|ano|any|annee|jahr')],
+  ['genres', has('genres?|style|genero')],
   ['ages', has('ages?|edad')],
   [
     'description',

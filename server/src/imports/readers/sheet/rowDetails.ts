@@ -82,6 +82,7 @@ export const rowDetails = (row: ShowRow, title: string, markers: Marker[]): List
     lineup: lineupOf(row),
     price: priceOf(row),
     ages: lineOf(row, 'ages'),
+    genres: cellOf(row, 'genres'),
     ticketUrl: ticketLinkOf(row),
     imageUrl: cellOf(row, 'imageUrl'),
     markers,
