@@ -6,42 +6,46 @@ import { hostOf, isFree, taggedBandIds } from './shows';
 import type { Show } from './shows';
 import { findableWords, searchWords } from './text';
 
-// A show is found by its terms: the words of its names, `#` and a trait, or `@` and an account.
-export const ACCOUNT_MARK = '@';
 const FREE_TERM = '#free';
 const ALL_AGES_TERM = '#all-ages';
 const genreTerm = (genre: string) => `#${genre}`;
 const MAX_SEARCH_WORDS = 12;
 
-type Findable = Pick<
-  Show,
-  'title' | 'venueName' | 'lineup' | 'price' | 'ageLimit' | 'genres' | 'ownerId' | 'venueId' | 'venueAccepted'
->;
-
-export function termsOfShow(show: Findable): string[] {
+/** What a show is found by: the words of its names, and its traits. Each has a space before and after it. */
+export function termsOfShow(
+  show: Pick<Show, 'title' | 'venueName' | 'lineup' | 'price' | 'ageLimit' | 'genres'>,
+): string {
   const names = [show.title, show.venueName, ...show.lineup.map((act) => act.name)];
-  const accounts = new Set([show.ownerId, hostOf(show) ?? show.ownerId, ...taggedBandIds(show)]);
-  return [
+  const terms = [
     ...findableWords(names.join(' ')),
-    ...[...accounts].map((id) => ACCOUNT_MARK + id),
     ...show.genres.map(genreTerm),
     ...(isFree(show.price) ? [FREE_TERM] : []),
     ...(show.ageLimit === 0 ? [ALL_AGES_TERM] : []),
   ];
+  return ` ${terms.join(' ')} `;
 }
 
-/** A match has a term that starts with each prefix, and one term from each choice. */
-export function termsWanted(filters: FeedFilters): { prefixes: string[]; choices: string[][] } {
-  const choices = [
+/** A match's terms hold one text from each list. With no closing space, a typed word matches as a prefix. */
+export function termsWanted(filters: FeedFilters): string[][] {
+  const words = filters.q ? searchWords(filters.q).slice(0, MAX_SEARCH_WORDS) : [];
+  const traits = [
     filters.free ? [FREE_TERM] : [],
     filters.allAges ? [ALL_AGES_TERM] : [],
-    [...new Set(filters.genres)].map(genreTerm),
+    filters.genres?.map(genreTerm) ?? [],
   ];
-  return {
-    prefixes: filters.q ? [...new Set(searchWords(filters.q))].slice(0, MAX_SEARCH_WORDS) : [],
-    choices: choices.filter((terms) => terms.length > 0),
-  };
+  return [
+    ...words.map((word) => [` ${word}`]),
+    ...traits.filter((choice) => choice.length > 0).map((choice) => choice.map((term) => ` ${term} `)),
+  ];
 }
+
+export const hasTerms = (terms: string, wanted: string[][]): boolean =>
+  wanted.every((choice) => choice.some((text) => terms.includes(text)));
+
+/** The accounts whose followers find a show: its owner, its host and its tagged bands. */
+export const billedAccountIds = (
+  show: Pick<Show, 'ownerId' | 'venueId' | 'venueAccepted' | 'lineup'>,
+): string[] => [...new Set([show.ownerId, hostOf(show) ?? show.ownerId, ...taggedBandIds(show)])];
 
 export interface FeedCriteria {
   filters: FeedFilters;
@@ -55,14 +59,8 @@ export function matchesFeed(show: Show, { filters, window, followedIds, now }: F
   if (phaseOf(show, now) === 'past' || !isInArea(filters, show)) return false;
   if (window.from !== null && show.startsAt < window.from) return false;
   if (window.before !== null && show.startsAt >= window.before) return false;
-
-  const terms = termsOfShow(show);
-  const { prefixes, choices } = termsWanted(filters);
-  if (filters.following) choices.push(followedIds.map((id) => ACCOUNT_MARK + id));
-  return (
-    prefixes.every((prefix) => terms.some((term) => term.startsWith(prefix))) &&
-    choices.every((choice) => choice.some((term) => terms.includes(term)))
-  );
+  if (filters.following && !billedAccountIds(show).some((id) => followedIds.includes(id))) return false;
+  return hasTerms(termsOfShow(show), termsWanted(filters));
 }
 
 type Sortable = Pick<Show, 'id' | 'startsAt' | 'lat' | 'lng'>;

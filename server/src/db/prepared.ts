@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
-import type { Compilable, CompiledQuery, RawBuilder } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
+import type { Compilable, RawBuilder } from 'kysely';
 import type { Db } from './tables';
 
 class Slot<Input> {
@@ -9,17 +9,18 @@ class Slot<Input> {
 /** Marks a place in a query that each run fills from its input. */
 export type Bind<Input> = <Value>(fill: (input: Input) => Value) => RawBuilder<Value>;
 
-/** Compiles a query once. On the hottest paths, building one takes longer than running it. */
+/** Compiles a query once for each kind of database. On the hottest paths, building one takes longer than running it. */
 export function prepared<Input, Row>(build: (db: Db, bind: Bind<Input>) => Compilable<Row>) {
-  const compiledFor = new WeakMap<Db, CompiledQuery<Row>>();
+  const byDialect = new Map<unknown, Pick<CompiledQuery, 'sql' | 'parameters'>>();
 
   return async (db: Db, input: Input): Promise<Row[]> => {
-    let query = compiledFor.get(db);
+    const dialect = db.introspection.constructor;
+    let query = byDialect.get(dialect);
     if (!query) {
-      query = build(db, (fill) => sql`${new Slot(fill)}`).compile();
-      compiledFor.set(db, query);
+      const { sql: text, parameters } = build(db, (fill) => sql`${new Slot(fill)}`).compile();
+      byDialect.set(dialect, (query = { sql: text, parameters }));
     }
-    const parameters = query.parameters.map((value) => (value instanceof Slot ? value.fill(input) : value));
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    const values = query.parameters.map((value) => (value instanceof Slot ? value.fill(input) : value));
+    return (await db.executeQuery<Row>(CompiledQuery.raw(query.sql, values))).rows;
   };
 }

@@ -1,59 +1,44 @@
 import { setImmediate } from 'node:timers/promises';
-import { termsOfShow } from '@contract/feedRules';
+import { billedAccountIds, termsOfShow } from '@contract/feedRules';
 import { overAt, phaseOf } from '@contract/nights';
 import { MINUTE_MS } from '@contract/time';
 import type { Work } from '../context';
 import { insertRows } from '../db/batches';
 import type { Job } from '../jobs';
 import type { StoredShow } from '../shows/storedShow';
-import { cellOf, vectorOf } from './globe';
+import { cellOf } from './globe';
+import type { FeedEntryRow } from './tables';
 
 const ENTRIES_PER_DELETE = 200;
 
-export async function listInFeed({ db, now }: Work, shows: StoredShow[]): Promise<void> {
-  const current = shows.filter((show) => phaseOf(show, now()) !== 'past');
-  if (current.length === 0) return;
-  const last = await db
-    .selectFrom('feedEntries')
-    .select('id')
-    .orderBy('id', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+const entryOf = (show: StoredShow): FeedEntryRow => ({
+  showId: show.id,
+  cell: cellOf(show),
+  startsAt: show.startsAt,
+  overAt: overAt(show),
+  lat: show.lat,
+  lng: show.lng,
+  hiddenOwnerId: show.hidden ? show.ownerId : null,
+  version: show.version,
+  rsvpCount: show.rsvpCount,
+  terms: termsOfShow(show),
+  billedIds: billedAccountIds(show).join(' '),
+});
 
-  let id = last?.id ?? 0;
-  const entries = [];
-  const terms = [];
-  for (const show of current) {
-    const { lat, lng, startsAt, version, rsvpCount } = show;
-    const cell = cellOf(show);
-    const hiddenOwnerId = show.hidden ? show.ownerId : null;
-    id += 1;
-    entries.push({
-      id,
-      showId: show.id,
-      cell,
-      startsAt,
-      overAt: overAt(show),
-      ...vectorOf(show),
-      lat,
-      lng,
-      hiddenOwnerId,
-      version,
-      rsvpCount,
-    });
-    for (const term of termsOfShow(show)) terms.push({ entryId: id, cell, term, startsAt });
-  }
-  await insertRows(db, 'feedEntries', entries);
-  await insertRows(db, 'feedTerms', terms);
+export function listInFeed({ db, now }: Work, shows: StoredShow[]): Promise<void> {
+  return insertRows(db, 'feedEntries', shows.filter((show) => phaseOf(show, now()) !== 'past').map(entryOf));
 }
 
 async function dropSomePastEntries({ db, now }: Work): Promise<boolean> {
   const past = db
     .selectFrom('feedEntries')
-    .select('id')
+    .select('showId')
     .where('overAt', '<', now())
     .limit(ENTRIES_PER_DELETE);
-  const { numDeletedRows } = await db.deleteFrom('feedEntries').where('id', 'in', past).executeTakeFirst();
+  const { numDeletedRows } = await db
+    .deleteFrom('feedEntries')
+    .where('showId', 'in', past)
+    .executeTakeFirst();
   return numDeletedRows > 0;
 }
 

@@ -1,10 +1,10 @@
 import { EARTH_RADIUS_KM, toRadians } from '@contract/geo';
 import type { Area, Coordinates } from '@contract/geo';
 
-const CELLS_PER_DEGREE = 2;
-const COLUMNS = 360 * CELLS_PER_DEGREE;
+// A cell is one degree square.
+const COLUMNS = 360;
 
-/** A point on the unit sphere. Distances between these need no trigonometry in the database. */
+/** A point on the unit sphere. Distances between these need no trigonometry. */
 export interface Vector {
   x: number;
   y: number;
@@ -25,8 +25,8 @@ export const gapOfKm = (km: number): number => 4 * Math.sin(km / EARTH_RADIUS_KM
 export const kmOfGap = (gap: number): number => 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(gap) / 2);
 
 const toDegrees = (radians: number) => radians / toRadians(1);
-const rowOf = (lat: number) => Math.floor((lat + 90) * CELLS_PER_DEGREE);
-const columnOf = (lng: number) => Math.floor((lng + 180) * CELLS_PER_DEGREE);
+const rowOf = (lat: number) => Math.floor(lat + 90);
+const columnOf = (lng: number) => Math.floor(lng + 180);
 const cellAt = (row: number, column: number) => row * COLUMNS + ((column + COLUMNS) % COLUMNS);
 
 export const cellOf = ({ lat, lng }: Coordinates): number => cellAt(rowOf(lat), columnOf(lng));

@@ -6,15 +6,31 @@ import {
   pinsSchema,
   wideningAnswerSchema,
 } from '@contract/feed';
+import type { FeedFilters } from '@contract/feed';
+import { MINUTE_MS } from '@contract/time';
 import type { Routes } from '../http/api';
-import { latestChangeId } from '../live/changeLog';
 import { sendShows } from '../shows/showJson';
-import { searchFor } from './matching';
-import { readFeedPage } from './page';
+import type { Looker } from '../shows/visibility';
+import { FeedIndex } from './feedIndex';
+import { pageOfMatches } from './page';
+import { searchFor } from './search';
 import { countMatches, findWidening, pinsOfMatches } from './summaries';
 
 export const feedRoutes: Routes = (api, context) => {
-  const { db, now } = context;
+  const index = new FeedIndex(context);
+  const tidying = setInterval(() => {
+    index.tidy();
+    // Spares the next request a long backlog. If the database is away, that request reports it.
+    index.catchUp().catch(() => undefined);
+  }, MINUTE_MS);
+  api.addHook('onClose', async () => clearInterval(tidying));
+
+  async function look(viewer: Looker, filters: FeedFilters) {
+    const search = await searchFor(context, viewer, filters);
+    const { cells, lastChangeId } = await index.cellsFor(search.cells);
+    return { search, cells, lastChangeId };
+  }
+
   const querystring = feedFiltersSchema;
 
   api.get(
@@ -27,24 +43,32 @@ export const feedRoutes: Routes = (api, context) => {
       },
     },
     async ({ viewer, query }, reply) => {
-      const search = searchFor(query, viewer, now());
-      // Read before the page, so that a change made in between is replayed rather than missed.
-      const lastEventId = String(await latestChangeId(db));
-      const { rows, nextCursor } = await readFeedPage(db, search, query);
-      return sendShows(context, reply, rows, { nextCursor, lastEventId, window: search.window });
+      const { search, cells, lastChangeId } = await look(viewer, query);
+      const { rows, nextCursor } = pageOfMatches(cells, search, query);
+      return sendShows(context, reply, rows, {
+        nextCursor,
+        lastEventId: String(lastChangeId),
+        window: search.window,
+      });
     },
   );
 
   api.get(
     '/shows/count',
     { schema: { summary: 'How many shows match', querystring, response: { 200: matchCountSchema } } },
-    async ({ viewer, query }) => ({ count: await countMatches(db, searchFor(query, viewer, now())) }),
+    async ({ viewer, query }) => {
+      const { search, cells } = await look(viewer, query);
+      return { count: countMatches(cells, search) };
+    },
   );
 
   api.get(
     '/shows/pins',
     { schema: { summary: 'Every place with a matching show', querystring, response: { 200: pinsSchema } } },
-    async ({ viewer, query }) => ({ pins: await pinsOfMatches(db, searchFor(query, viewer, now())) }),
+    async ({ viewer, query }) => {
+      const { search, cells } = await look(viewer, query);
+      return { pins: pinsOfMatches(cells, search) };
+    },
   );
 
   api.get(
@@ -57,7 +81,7 @@ export const feedRoutes: Routes = (api, context) => {
       },
     },
     async ({ viewer, query }) => ({
-      widening: await findWidening(db, query, (filters) => searchFor(filters, viewer, now())),
+      widening: await findWidening(query, (filters) => look(viewer, filters)),
     }),
   );
 };

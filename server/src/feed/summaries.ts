@@ -1,74 +1,59 @@
-import { sql } from 'kysely';
 import { DISTANCE_KM, MAX_COUNTED } from '@contract/feed';
-import type { FeedFilters, MatchCount, Pin, Widening } from '@contract/feed';
+import type { FeedFilters, Pin, Widening } from '@contract/feed';
+import type { Coordinates } from '@contract/geo';
 import { isoOf } from '@contract/time';
-import type { Db } from '../db/tables';
-import { kmOfGap } from './globe';
-import { searchQuery } from './matching';
-import type { Search } from './matching';
+import type { Cell } from './cell';
+import { gapOfKm, kmOfGap } from './globe';
+import type { Search } from './search';
 
-const rowCount = sql<number>`count(*)`.as('count');
-
-const selectCount = searchQuery<Search, MatchCount>(({ db, matches }) =>
-  db
-    .selectFrom(
-      matches
-        .select('id')
-        .limit(MAX_COUNTED + 1)
-        .as('counted'),
-    )
-    .select(rowCount),
-);
-
-export async function countMatches(db: Db, search: Search): Promise<number> {
-  return (await selectCount(db, search))[0]?.count ?? 0;
+export function countMatches(cells: Cell[], search: Search): number {
+  let count = 0;
+  for (const cell of cells) if (count <= MAX_COUNTED) cell.scan(search, () => ++count <= MAX_COUNTED);
+  return count;
 }
 
-const selectPins = searchQuery(({ matches }) =>
-  matches
-    .select(['lat', 'lng', rowCount, sql<number>`min("startsAt")`.as('firstStartsAt')])
-    .groupBy(['lat', 'lng']),
-);
-
-export async function pinsOfMatches(db: Db, search: Search): Promise<Pin[]> {
-  return (await selectPins(db, search)).map((pin) => ({ ...pin, firstStartsAt: isoOf(pin.firstStartsAt) }));
-}
-
-const selectNearest = searchQuery(({ matches, gap }) =>
-  matches.select(sql<number | null>`min(${gap})`.as('gap')),
-);
-
-/** Doubles the distance until a show turns up, so that a city far beyond the nearest show is never read. */
-async function smallestKmWithShows(db: Db, searchWithin: (km: number) => Search, startKm: number) {
-  for (let km = startKm; ; km = Math.min(km * 2, DISTANCE_KM.max)) {
-    const gap = (await selectNearest(db, searchWithin(km)))[0]?.gap ?? null;
-    if (gap !== null) return Math.max(startKm, Math.min(Math.ceil(kmOfGap(gap)), DISTANCE_KM.max));
-    if (km === DISTANCE_KM.max) return undefined;
+export function pinsOfMatches(cells: Cell[], search: Search): Pin[] {
+  const pins = new Map<Coordinates, Pin>();
+  for (const cell of cells) {
+    cell.scan(search, ({ spot, startsAt }) => {
+      const pin = pins.get(spot);
+      if (pin) pin.count += 1;
+      else pins.set(spot, { ...spot, count: 1, firstStartsAt: isoOf(startsAt) });
+      return true;
+    });
   }
+  return [...pins.values()];
+}
+
+/** The smallest distance, from `leastKm` up to the search's own, that has shows. */
+function smallestReach(cells: Cell[], search: Search, leastKm: number) {
+  let nearestGap = Infinity;
+  const enough = gapOfKm(leastKm);
+  for (const cell of cells)
+    cell.scan(search, (_listing, gap) => (nearestGap = Math.min(nearestGap, gap)) > enough);
+  if (nearestGap === Infinity) return undefined;
+
+  const km = Math.min(Math.max(leastKm, Math.ceil(kmOfGap(nearestGap))), DISTANCE_KM.max);
+  return { km, count: countMatches(cells, { ...search, maxGap: gapOfKm(km) }) };
 }
 
 /** The smallest change that finds shows: the same dates farther away, else more dates, else both. */
 export async function findWidening(
-  db: Db,
   filters: FeedFilters,
-  searchOf: (filters: FeedFilters) => Search,
+  look: (filters: FeedFilters) => Promise<{ cells: Cell[]; search: Search }>,
 ): Promise<Widening | null> {
   const { when, from, to, ...anyDate } = filters;
   const ranges: [Widening['dates'], FeedFilters][] = [['same', filters]];
   if (when && when !== 'week') ranges.push(['week', { ...anyDate, when: 'week' }]);
   if (when ?? from ?? to) ranges.push(['any', anyDate]);
 
-  let farther: Widening | null = null;
+  let both: Widening | null = null;
   for (const [dates, range] of ranges) {
-    const searchWithin = (km: number) => searchOf({ ...range, km });
-    const hereCount = dates === 'same' ? 0 : await countMatches(db, searchWithin(filters.km));
-    if (hereCount > 0) return { dates, km: filters.km, count: hereCount };
-
-    const km: number | undefined = farther
-      ? undefined
-      : await smallestKmWithShows(db, searchWithin, filters.km);
-    if (km !== undefined) farther = { dates, km, count: await countMatches(db, searchWithin(km)) };
-    if (farther?.dates === 'same') break;
+    const { cells, search } = await look({ ...range, km: DISTANCE_KM.max });
+    const reach = smallestReach(cells, search, filters.km);
+    if (!reach) continue;
+    if (dates === 'same' || reach.km === filters.km) return { dates, ...reach };
+    both ??= { dates, ...reach };
   }
-  return farther;
+  return both;
 }

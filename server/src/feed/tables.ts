@@ -1,8 +1,6 @@
 import type { Coordinates } from '@contract/geo';
-import type { Vector } from './globe';
 
-interface FeedEntryRow extends Vector, Coordinates {
-  id: number;
+export interface FeedEntryRow extends Coordinates {
   showId: string;
   cell: number;
   startsAt: number;
@@ -11,10 +9,12 @@ interface FeedEntryRow extends Vector, Coordinates {
   hiddenOwnerId: string | null;
   version: number;
   rsvpCount: number;
+  terms: string;
+  /** Joined by spaces. */
+  billedIds: string;
 }
 
-/** Both tables hold only shows that are not over, so that the past costs the feed nothing. */
 export interface FeedTables {
+  /** What the feed filters and sorts by, for the shows that are not over. */
   feedEntries: FeedEntryRow;
-  feedTerms: { entryId: number; cell: number; term: string; startsAt: number };
 }

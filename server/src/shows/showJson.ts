@@ -6,6 +6,8 @@ import { toShow } from './storedShow';
 import type { StoredShow } from './storedShow';
 
 const CACHE_BYTES = 24 * 1024 * 1024;
+const ROOM_FOR_NUMBERS = 80;
+const COMMA = ','.charCodeAt(0);
 
 /** All that a list's query selects. The rest of each show is kept here, ready to send, until its version moves. */
 export interface ShowRef extends Pick<StoredShow, 'id' | 'version' | 'rsvpCount'> {
@@ -16,7 +18,7 @@ export const SHOW_REF = ['shows.id', 'shows.version', 'shows.rsvpCount'] as cons
 interface Encoded {
   version: number;
   /** The show's JSON, left open for the fields that differ from one answer to the next. */
-  opening: Buffer;
+  opening: Uint8Array;
 }
 
 const cache = new LRUCache<string, Encoded>({
@@ -26,7 +28,7 @@ const cache = new LRUCache<string, Encoded>({
 
 function encode(show: StoredShow): Encoded {
   const json = JSON.stringify({ ...toShow(show), rsvpCount: undefined });
-  const encoded = { version: show.version, opening: Buffer.from(json.slice(0, -1)) };
+  const encoded = { version: show.version, opening: new TextEncoder().encode(json.slice(0, -1)) };
   cache.set(show.id, encoded);
   return encoded;
 }
@@ -54,15 +56,25 @@ async function encodeAll(scope: Scope, refs: ShowRef[]) {
 /** Answers `{shows, ...rest}`. */
 export async function sendShows(scope: Scope, reply: FastifyReply, refs: ShowRef[], rest: object = {}) {
   const encoded = await encodeAll(scope, refs);
-  const parts: Buffer[] = [];
-  let between = '{"shows":[';
+  const others = JSON.stringify(rest).slice(1, -1);
+  const closing = `]${others && ','}${others}}`;
+  const room = encoded.reduce(
+    (bytes, show) => bytes + (show?.opening.length ?? 0) + ROOM_FOR_NUMBERS,
+    ROOM_FOR_NUMBERS,
+  );
+  const body = Buffer.allocUnsafe(room + Buffer.byteLength(closing));
+
+  const start = body.write('{"shows":[');
+  let end = start;
   refs.forEach(({ rsvpCount, distanceKm }, index) => {
     const opening = encoded[index]?.opening;
     if (!opening) return;
-    parts.push(Buffer.from(parts.length > 0 ? `${between},` : between), opening);
-    between = `,"rsvpCount":${rsvpCount}${distanceKm === undefined ? '' : `,"distanceKm":${distanceKm}`}}`;
+    if (end > start) body[end++] = COMMA;
+    body.set(opening, end);
+    end += opening.length;
+    const distance = distanceKm === undefined ? '' : `,"distanceKm":${distanceKm}`;
+    end += body.write(`,"rsvpCount":${rsvpCount}${distance}}`, end, 'latin1');
   });
-  const others = JSON.stringify(rest).slice(1, -1);
-  parts.push(Buffer.from(`${between}]${others && ','}${others}}`));
-  return reply.type('application/json; charset=utf-8').send(Buffer.concat(parts));
+  end += body.write(closing, end);
+  return reply.type('application/json; charset=utf-8').send(body.subarray(0, end));
 }
