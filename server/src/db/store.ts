@@ -10,6 +10,8 @@ export interface Store {
   /** For reading only. */
   db: Db;
   write<Result>(job: (transaction: Db) => Promise<Result>): Promise<Result>;
+  /** Gives a turn to a worker thread that writes on a connection of its own, so that this thread never waits on its lock. */
+  writeElsewhere<Result>(job: () => Promise<Result>): Promise<Result>;
   /** Calls back after any process has written. Returns the way to stop. */
   watchWrites(onWrite: () => void): () => void;
   close(): Promise<void>;
@@ -30,7 +32,6 @@ function storeOn(engine: Engine): Store {
         await run(engine.begin);
         const result = await job(connection);
         await run(engine.commit);
-        for (const watcher of watchers) watcher();
         return result;
       } catch (error) {
         // A full disk or a lost connection has ended the transaction already.
@@ -39,14 +40,19 @@ function storeOn(engine: Engine): Store {
       }
     });
 
+  async function inTurn<Result>(write: () => Promise<Result>) {
+    const turn = lastWrite.then(write);
+    lastWrite = turn.catch(() => undefined);
+    const result = await turn;
+    for (const watcher of watchers) watcher();
+    return result;
+  }
+
   return {
     engine: engine.name,
     db: reader,
-    write(job) {
-      const result = lastWrite.then(() => transact(job));
-      lastWrite = result.catch(() => undefined);
-      return result;
-    },
+    write: (job) => inTurn(() => transact(job)),
+    writeElsewhere: inTurn,
     watchWrites(onWrite) {
       watchers.add(onWrite);
       const stopWatchingOthers = engine.watchOthers(onWrite);
