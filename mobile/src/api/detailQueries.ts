@@ -31,13 +31,17 @@ export function useShowDetail(id: string) {
   return { show: data === undefined ? detailFromLists(id) : data, error, refetch };
 }
 
-/** Shows at once a change that the server has taken. */
-export function reviseDetail(id: string, changes: Partial<ShowDetail>): void {
-  queryClient.setQueryData<ShowDetail | null>(
-    detailKey(id),
-    (known = detailFromLists(id)) => known && { ...known, ...changes },
-  );
-  reload(detailKey(id));
+/** Shows a write's answer at once. The show is read again either way, since a write whose answer was lost may stand. */
+export async function reviseDetail(id: string, write: Promise<Partial<ShowDetail>>): Promise<void> {
+  try {
+    const changes = await write;
+    queryClient.setQueryData<ShowDetail | null>(
+      detailKey(id),
+      (known = detailFromLists(id)) => known && { ...known, ...changes },
+    );
+  } finally {
+    reload(detailKey(id));
+  }
 }
 
 export const useAttendees = (id: string) =>

@@ -16,15 +16,16 @@ export const useShowsToRemindOf = () =>
     meta: { offline: true },
   });
 
-// The wish carries the count, since the live stream may bring the new one before the call has answered.
-const { flip: flipRsvp, useWish: useRsvpWish } = createToggle<{ isOn: boolean; count: number }>(
-  async (id, isOn) => {
-    reviseDetail(id, await sendRsvp(id, isOn));
+async function storeRsvp(id: string, isOn: boolean) {
+  await reviseDetail(id, sendRsvp(id, isOn)).finally(() => {
     reload(attendeesKey(id));
-    refreshTab('attending');
     reload(REMINDERS_KEY);
-  },
-);
+    refreshTab('attending');
+  });
+}
+
+// The wish carries the count, since the live stream may bring the new one before the call has answered.
+const { flip: flipRsvp, useWish: useRsvpWish } = createToggle<{ isOn: boolean; count: number }>(storeRsvp);
 
 export function useRsvp(show: ShowDetail) {
   const known = { isOn: show.going, count: show.rsvpCount };
@@ -35,10 +36,9 @@ export function useRsvp(show: ShowDetail) {
   };
 }
 
-const { flip: flipSave, useWish: useSaveWish } = createToggle(async (id, isOn) => {
-  reviseDetail(id, await sendSave(id, isOn));
-  refreshTab('liked');
-});
+const { flip: flipSave, useWish: useSaveWish } = createToggle((id, isOn) =>
+  reviseDetail(id, sendSave(id, isOn)).finally(() => refreshTab('liked')),
+);
 
 export function useSave({ id, saved }: ShowDetail) {
   return {

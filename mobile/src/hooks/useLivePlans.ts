@@ -65,6 +65,9 @@ function onShows(changes: ShowChange[]) {
   if (queryClient.getQueryData<Notice[]>(NOTICES_KEY)?.some(isGone)) reload(NOTICES_KEY);
 }
 
+// A show that had started, or lay beyond the soonest RSVPs, may just have moved among them.
+const onNotice = () => reload(REMINDERS_KEY);
+
 function onMissed() {
   for (const key of [['show'], ['profile'], ...SHOW_TABS.map(everyonesTabKey), REMINDERS_KEY, NOTICES_KEY])
     reload(key);
@@ -73,5 +76,5 @@ function onMissed() {
 /** Keeps Show Detail, profiles and the reminders' shows in step with the live stream, on screen or not. */
 export function useLivePlans(): void {
   useOwnTabs();
-  useLiveEvents({ onShows, onMissed });
+  useLiveEvents({ onShows, onNotice, onMissed });
 }

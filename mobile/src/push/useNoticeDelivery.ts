@@ -7,6 +7,7 @@ import { pushService } from '@/platform/pushService';
 import type { PushTarget, PushWords } from '@/platform/pushTypes';
 import { useNoticeStore } from '@/store/noticeStore';
 import { targetOf } from './noticeTarget';
+import { useFreshData } from './useFreshData';
 
 const MOST_BANNERS_AT_ONCE = 5;
 
@@ -26,17 +27,16 @@ async function announce(notices: Notice[]) {
 
 /** Shows each notice once, whether it arrives now or came while the app was closed. */
 export function useNoticeDelivery(): void {
-  const { data, dataUpdatedAt } = useNotices();
   const { mutate: markSeen } = useMarkSeen();
   useEffect(() => pushService.onUpdate(refreshNotices), []);
 
-  useEffect(() => {
-    const unseen = data?.filter(({ seen }) => !seen) ?? [];
+  useFreshData(useNotices(), (notices) => {
+    const unseen = notices.filter(({ seen }) => !seen);
     if (unseen.length === 0) return;
     const { shownIds } = useNoticeStore.getState();
     const fresh = unseen.filter(({ id }) => !shownIds.includes(id)).reverse();
     useNoticeStore.setState({ shownIds: [...shownIds, ...fresh.map(({ id }) => id)].slice(-NOTICES_LISTED) });
     announce(fresh).catch(showFailure);
     markSeen(unseen.map(({ id }) => id));
-  }, [data, dataUpdatedAt, markSeen]);
+  });
 }

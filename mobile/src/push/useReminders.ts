@@ -1,6 +1,5 @@
 import type { Show } from '@contract/shows';
-import { reminderTime } from '@contract/social';
-import { useEffect } from 'react';
+import { type ReminderList, reminderTime } from '@contract/social';
 import { useShowsToRemindOf } from '@/api/markQueries';
 import { showToast } from '@/design-system';
 import { useLiveWatch } from '@/live';
@@ -9,6 +8,7 @@ import { reminderIdOf } from '@/platform/pushTypes';
 import { onSignOut, useMe } from '@/store/sessionStore';
 import { sayWhen } from '@/utils/readerWords';
 import { usePushPermission } from './permission';
+import { useFreshData } from './useFreshData';
 
 let lastTurn = Promise.resolve();
 
@@ -40,14 +40,14 @@ onSignOut(() => inTurn(pushService.clear));
 
 /** Keeps the phone's scheduled reminders the same as the RSVPs that the server has. */
 export function useReminders(): void {
-  const { data, dataUpdatedAt } = useShowsToRemindOf();
+  const rsvps = useShowsToRemindOf();
   const { reminderLeadMinutes } = useMe();
   const isAllowed = usePushPermission((permission) => permission.isAllowed);
   // Hiding a show sends its attendees no message, so their streams have to carry it.
-  useLiveWatch(...(data?.shows ?? []).map(({ id }) => id));
+  useLiveWatch(...(rsvps.data?.shows ?? []).map(({ id }) => id));
 
-  useEffect(() => {
-    if (data && isAllowed !== undefined)
-      void inTurn(() => scheduleOnly(isAllowed ? data.shows : [], reminderLeadMinutes));
-  }, [data, dataUpdatedAt, reminderLeadMinutes, isAllowed]);
+  const match = ({ shows }: ReminderList) => {
+    if (isAllowed !== undefined) void inTurn(() => scheduleOnly(isAllowed ? shows : [], reminderLeadMinutes));
+  };
+  useFreshData(rsvps, match, isAllowed && reminderLeadMinutes);
 }

@@ -6,6 +6,11 @@ import { serverUrl } from '@/api/serverAddress';
 import { showFailure, showToast } from '@/design-system';
 import { openOutside, shareLink } from '@/platform/outside';
 
+export function openFeed(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate('/');
+}
+
 export const openProfile = (id: string): void => router.push(`/people/${id}`);
 
 export const openLink = (url: string): void => void openOutside(serverUrl(url)).catch(showFailure);

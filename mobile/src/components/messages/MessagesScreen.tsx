@@ -3,38 +3,41 @@ import { MINUTE_MS } from '@contract/time';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useNotices } from '@/api/noticeQueries';
 import { LoadedList } from '@/components/lists/LoadedList';
-import { Badge, BlankState, Icon, ListRow, Page } from '@/design-system';
+import { Badge, BlankState, Icon, joinClasses, Page, PRESSED, Text } from '@/design-system';
 import { useNow } from '@/hooks/useNow';
 import { targetOf } from '@/push/noticeTarget';
 import { useNoticeStore } from '@/store/noticeStore';
+import { openFeed } from '@/utils/links';
 
 const sayAge = (sent: number, now: number) =>
   now - sent < MINUTE_MS ? 'Just now' : `${formatDistanceStrict(sent, now)} ago`;
 
 function NoticeRow({ notice, isNew }: { notice: Notice; isNew: boolean }) {
   const age = useNow((now) => sayAge(Date.parse(notice.createdAt), now));
-  const icon = (
-    <View className="h-11 w-11 items-center justify-center rounded-full bg-chip">
-      <Icon name={notice.kind === 'request' ? 'inbox' : 'bell'} size={18} tone={isNew ? 'accent' : 'muted'} />
-    </View>
-  );
   return (
-    <ListRow
-      leading={icon}
-      title={notice.showTitle}
-      detail={`${notice.message}\n${age}`}
-      trailing={
-        isNew ? (
-          <View>
-            <Badge label="New" tone="onAccent" />
-          </View>
-        ) : undefined
-      }
+    <Pressable
+      role="button"
       onPress={() => router.push(targetOf(notice))}
-    />
+      className={joinClasses('flex-row gap-3.5 py-3', PRESSED)}
+    >
+      <View className="h-11 w-11 items-center justify-center rounded-full bg-chip">
+        <Icon
+          name={notice.kind === 'request' ? 'inbox' : 'bell'}
+          size={18}
+          tone={isNew ? 'accent' : 'muted'}
+        />
+      </View>
+      <View className="flex-1 gap-1">
+        <Text variant="row">{notice.message}</Text>
+        <Text variant="label" weight="regular" tone="muted">
+          {notice.message.includes(notice.showTitle) ? age : `${notice.showTitle} · ${age}`}
+        </Text>
+      </View>
+      {isNew && <Badge label="New" tone="onAccent" />}
+    </Pressable>
   );
 }
 
@@ -58,7 +61,7 @@ export function MessagesScreen() {
             icon="bell"
             title="No messages yet"
             message="RSVP to a show or follow a band, and their news arrives here."
-            action={{ label: 'Find shows', onPress: () => router.dismissTo('/') }}
+            action={{ label: 'Find shows', onPress: openFeed }}
           />
         }
       />

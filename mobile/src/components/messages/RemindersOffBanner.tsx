@@ -8,8 +8,7 @@ export function RemindersOffBanner() {
     <Callout
       tone="warning"
       icon="bell-off"
-      title="Reminders are off"
-      message="Allow notifications to get one before each show."
+      message="Reminders are off"
       action={{ label: 'Turn on', onPress: turnOnNotifications }}
     />
   );

@@ -3,6 +3,7 @@ import type { ShowTab } from '@contract/social';
 import { router } from 'expo-router';
 import { BlankState } from '@/design-system';
 import { useMe } from '@/store/sessionStore';
+import { openFeed } from '@/utils/links';
 
 const HEADLINES = {
   posted: { icon: 'music', title: 'No shows posted' },
@@ -10,7 +11,7 @@ const HEADLINES = {
   attending: { icon: 'calendar', title: 'No plans yet' },
 } as const;
 
-const FIND_SHOWS = { label: 'Find shows', onPress: () => router.navigate('/') };
+const FIND_SHOWS = { label: 'Find shows', onPress: openFeed };
 
 const NEXT_STEPS = {
   posted: {

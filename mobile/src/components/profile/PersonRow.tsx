@@ -2,7 +2,7 @@ import type { AccountType, Person, Profile } from '@contract/accounts';
 import { View } from 'react-native';
 import { Avatar, ListRow } from '@/design-system';
 import { openProfile } from '@/utils/links';
-import { SocialLinks } from './SocialLinks';
+import { linksOf, SocialLinks } from './SocialLinks';
 
 export const ACCOUNT_TYPE_NAMES: Record<AccountType, string> = { fan: 'Fan', band: 'Band', venue: 'Venue' };
 
@@ -14,18 +14,19 @@ export function PersonRow({
   person: Person | Profile;
   detail?: string;
 }) {
+  const hasLinks = 'bio' in person && linksOf(person).length > 0;
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2">
       <View className="min-w-40 flex-1">
         <ListRow
           leading={<Avatar name={person.displayName} url={person.avatarUrl} size={44} />}
           title={person.displayName}
           detail={detail}
-          trailing={null}
+          trailing={hasLinks ? null : undefined}
           onPress={() => openProfile(person.id)}
         />
       </View>
-      {'bio' in person && <SocialLinks profile={person} />}
+      {hasLinks && <SocialLinks profile={person} />}
     </View>
   );
 }

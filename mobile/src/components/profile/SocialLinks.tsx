@@ -3,27 +3,28 @@ import { View } from 'react-native';
 import { type IconName, RoundButton } from '@/design-system';
 import { openLink } from '@/utils/links';
 
-export function SocialLinks({
-  profile: { displayName, instagramHandle, spotifyUrl, website },
-}: {
-  profile: Profile;
-}) {
-  const links: { icon: IconName; label: string; url: string | null }[] = [
-    {
-      icon: 'instagram',
-      label: `${displayName} on Instagram`,
-      url: instagramHandle && `https://www.instagram.com/${instagramHandle}/`,
-    },
-    { icon: 'headphones', label: `Listen to ${displayName}`, url: spotifyUrl },
-    { icon: 'globe', label: `Website of ${displayName}`, url: website },
+export function linksOf({ displayName, instagramHandle, spotifyUrl, website }: Profile) {
+  const link = (icon: IconName, label: string, url: string | null) =>
+    url ? [{ icon, label, onPress: () => openLink(url) }] : [];
+  return [
+    ...link(
+      'instagram',
+      `${displayName} on Instagram`,
+      instagramHandle && `https://www.instagram.com/${instagramHandle}/`,
+    ),
+    ...link('headphones', `Listen to ${displayName}`, spotifyUrl),
+    ...link('globe', `Website of ${displayName}`, website),
   ];
-  if (!links.some(({ url }) => url)) return null;
+}
+
+export function SocialLinks({ profile }: { profile: Profile }) {
+  const links = linksOf(profile);
+  if (links.length === 0) return null;
   return (
     <View className="flex-row gap-2">
-      {links.map(
-        ({ url, ...button }) =>
-          url && <RoundButton key={button.icon} {...button} onPress={() => openLink(url)} />,
-      )}
+      {links.map((link) => (
+        <RoundButton key={link.icon} {...link} />
+      ))}
     </View>
   );
 }

@@ -1,12 +1,11 @@
-import type { QueuedReport } from '@contract/reports';
+import { type QueuedReport, REPORT_REASONS } from '@contract/reports';
 import { countWords } from '@contract/showWords';
 import { View } from 'react-native';
 import type { Verdict } from '@/api/reportCalls';
 import { useVerdict } from '@/api/reportQueries';
-import { ShowRow } from '@/components/feed/ShowRow';
-import { PersonRow } from '@/components/profile/PersonRow';
 import { askToConfirm, Badge, Button, showFailure, showToast, Text } from '@/design-system';
 import { REASON_LABELS } from './reasonLabels';
+import { ReportedContent } from './ReportedContent';
 
 /** The open reports on one show or account. */
 export type CaseReports = [QueuedReport, ...QueuedReport[]];
@@ -24,15 +23,29 @@ const HIDE_QUESTIONS = {
   },
 };
 
-function ReportedContent({ report: { targetType, show, account } }: { report: QueuedReport }) {
-  if (!show && !account)
-    return <Text variant="row">This {targetType === 'show' ? 'show' : 'account'} has been deleted</Text>;
-  const words = show ? show.description : account?.bio;
+function Complaints({ reports }: { reports: CaseReports }) {
+  const tally = REPORT_REASONS.flatMap((reason) => {
+    const { length } = reports.filter((report) => report.reason === reason);
+    return length === 0 ? [] : `${REASON_LABELS[reason]}${length > 1 ? ` × ${length}` : ''}`;
+  });
   return (
-    <View>
-      {show && <ShowRow show={show} />}
-      {account && <PersonRow person={account} detail={show ? 'Posted this show' : undefined} />}
-      {Boolean(words) && <Text>{words}</Text>}
+    <View className="gap-2 rounded-control bg-chip p-3">
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Text variant="label" weight="semibold" tone="ink">
+          {countWords(reports.length, 'report')}
+        </Text>
+        {tally.map((label) => (
+          <Badge key={label} label={label} tone="warning" />
+        ))}
+      </View>
+      {reports.map(
+        ({ id, note }) =>
+          note !== '' && (
+            <Text key={id} variant="label" weight="regular" className="border-l-2 border-outline pl-2">
+              {note}
+            </Text>
+          ),
+      )}
     </View>
   );
 }
@@ -59,21 +72,7 @@ export function ReportCase({ reports }: { reports: CaseReports }) {
   return (
     <View className="mb-4 gap-3 border-b border-line pb-6">
       <ReportedContent report={first} />
-      <View className="gap-2 rounded-control bg-chip p-3">
-        <Text variant="label" weight="semibold" tone="ink">
-          {countWords(reports.length, 'report')}
-        </Text>
-        {reports.map(({ id, reason, note }) => (
-          <View key={id} className="gap-1">
-            <Badge label={REASON_LABELS[reason]} tone="warning" icon="flag" />
-            {note !== '' && (
-              <Text variant="label" weight="regular">
-                {note}
-              </Text>
-            )}
-          </View>
-        ))}
-      </View>
+      <Complaints reports={reports} />
       <View className="flex-row gap-2">
         <Button
           label="Dismiss"

@@ -5,21 +5,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FlyerImage, goBack, joinClasses, RoundButton, Text, usePageWidth } from '@/design-system';
 import { openPicture } from './Gallery';
 
-const TALLEST_SHARE_OF_SCREEN = 0.72;
+/** Kept free of the flyer, so that the title and the buttons are in view from the start. */
+const DETAILS_IN_VIEW = 220;
 const PANEL_CORNER = 28;
 const BAR_HEIGHT = 60;
 
 /** Each copy covers the one before: a blur fills what the flyer's shape leaves, and the card's copy is there offline. */
-function WholeFlyer({ flyer, height }: Pick<Show, 'flyer'> & { height: number }) {
+function WholeFlyer({ flyer, top, height }: Pick<Show, 'flyer'> & { top: number; height: number }) {
   const small = { url: flyer.cardUrl ?? flyer.url, thumbhash: flyer.placeholder };
   const uncropped = {
     fit: 'contain',
     className: 'absolute inset-x-0',
-    style: { height, backgroundColor: 'transparent' },
+    style: { top, bottom: PANEL_CORNER, backgroundColor: 'transparent' },
   } as const;
   return (
-    <View className="absolute inset-x-0" style={{ height: height + PANEL_CORNER }}>
-      <FlyerImage {...small} blurRadius={24} className="absolute inset-0" />
+    <View className="absolute inset-x-0 overflow-hidden" style={{ height: height + PANEL_CORNER }}>
+      <FlyerImage {...small} blurRadius={24} className="absolute -inset-12" />
       <FlyerImage {...small} {...uncropped} />
       <FlyerImage url={flyer.url} {...uncropped} />
     </View>
@@ -40,12 +41,15 @@ export function FlyerStage({ show, action, footer, children }: Props) {
   const width = usePageWidth();
   const [isCovered, setCovered] = useState(false);
   const { flyer } = show;
-  const height = Math.min((width * flyer.height) / flyer.width, screen.height * TALLEST_SHARE_OF_SCREEN);
+  // A wide flyer is too short to have its corners covered by the buttons.
+  const top = flyer.width > flyer.height ? BAR_HEIGHT : 0;
+  const room = screen.height - insets.top - insets.bottom - DETAILS_IN_VIEW;
+  const height = Math.min(top + (width * flyer.height) / flyer.width, room);
 
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: insets.top }}>
       <View className="flex-1 overflow-hidden">
-        <WholeFlyer flyer={flyer} height={height} />
+        <WholeFlyer flyer={flyer} top={top} height={height} />
         <View
           className={joinClasses(
             'absolute inset-x-0 z-10 flex-row items-center gap-3 px-3',
@@ -63,7 +67,7 @@ export function FlyerStage({ show, action, footer, children }: Props) {
           contentContainerClassName="grow"
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={16}
-          onScroll={({ nativeEvent }) => setCovered(nativeEvent.contentOffset.y > height)}
+          onScroll={({ nativeEvent }) => setCovered(nativeEvent.contentOffset.y > height - BAR_HEIGHT)}
         >
           <Pressable
             role="button"

@@ -1,42 +1,35 @@
-import { roleIn } from '@contract/calendars';
-import { phaseOf } from '@contract/nights';
 import type { Show } from '@contract/shows';
 import { View } from 'react-native';
+import { menuFor } from '@/components/calendar/actionMenu';
 import { useShowActions } from '@/components/calendar/ShowActions';
 import { Button, goBack, RoundButton } from '@/design-system';
 import { useNow } from '@/hooks/useNow';
 import { useMe } from '@/store/sessionStore';
 
+const SIZE = { size: 'compact', className: 'grow' } as const;
+
 /** For the show's owner, its venue and the bands on its bill. */
 export function ManageControls({ show }: { show: Show }) {
-  const role = roleIn(show, useMe().id);
-  const isPast = useNow((now) => phaseOf(show, now) === 'past');
+  const menu = menuFor(show, useMe(), useNow());
   const { openActions, run, actionSheets } = useShowActions({ onDeleted: goBack });
-  if (!role) return null;
+  if (menu.length === 0) return null;
   const manage = { label: 'Manage show', icon: 'more-horizontal', onPress: () => openActions(show) } as const;
   return (
     <View className="flex-row flex-wrap gap-2 py-1">
-      {role === 'owner' && show.status !== 'cancelled' && !isPast ? (
+      {menu.some(({ name }) => name === 'cancel') ? (
         <>
           <Button
+            {...SIZE}
             label="Edit"
             icon="edit-2"
             variant="secondary"
-            size="compact"
-            className="grow"
             onPress={() => run(show, 'edit')}
           />
-          <Button
-            label="Cancel show"
-            variant="danger"
-            size="compact"
-            className="grow"
-            onPress={() => run(show, 'cancel')}
-          />
+          <Button {...SIZE} label="Cancel show" variant="danger" onPress={() => run(show, 'cancel')} />
           <RoundButton {...manage} />
         </>
       ) : (
-        <Button {...manage} variant="secondary" size="compact" className="grow" />
+        <Button {...SIZE} {...manage} variant="secondary" />
       )}
       {actionSheets}
     </View>

@@ -10,11 +10,11 @@ import { openLink } from '@/utils/links';
 
 const WHY_CLOSED = {
   active: { tone: 'secondary', icon: 'clock', message: 'This show is over' },
-  cancelled: { tone: 'danger', icon: 'x-circle', message: 'This show is off' },
+  cancelled: { tone: 'danger', icon: 'x-circle', message: 'This show is not going ahead' },
   hidden: {
     tone: 'violet',
     icon: 'eye-off',
-    message: 'After being reported, this show is seen only by its owner and moderators',
+    message: 'Reported: only its owner and moderators see this show',
   },
 } as const;
 

@@ -15,12 +15,12 @@ export function ShowDetailScreen({ show }: { show: ShowDetail }) {
   const isMine = useMe().id === show.ownerId;
   const isOpen = useNow((now) => isGoingAhead(show, now));
   const { openReport, reportSheet } = useReportSheet({ targetType: 'show', targetId: show.id }, show.title);
-  const share = (
+  const share = show.status !== 'hidden' && (
     <RoundButton
       icon="share"
       label="Share"
       variant="floating"
-      disabled={show.status === 'hidden'}
+
       onPress={() => shareShow(show).catch(showFailure)}
     />
   );
