@@ -28,13 +28,13 @@ export function planSeries(
   if (!data) return { problem: [...new Set(error.issues.map(({ message }) => message))].join('. ') };
   const rule = { ...data, UNTIL: data.UNTIL && toWallTime(data.UNTIL) };
   const farthest = shiftDay(nightOf(start), SERIES_LIMITS.years * 366);
-  const nights = nightsOfRule(rule, start, farthest);
 
   if (!rule.COUNT && !rule.UNTIL) {
-    if (nights.length === 1) return { problem: 'This rule gives no date after the first' };
-    const horizon = fillHorizonOf(tonight);
-    return { rule, nights: nights.filter((night, at) => at === 0 || night <= horizon), isOpenEnded: true };
+    const [, second] = nightsOfRule({ ...rule, COUNT: 2 }, start, farthest);
+    if (!second) return { problem: 'This rule gives no date after the first' };
+    return { rule, nights: nightsOfRule(rule, start, fillHorizonOf(tonight)), isOpenEnded: true };
   }
+  const nights = nightsOfRule({ COUNT: SERIES_LIMITS.dates + 1, ...rule }, start, farthest);
   if (nights.length === 0) return { problem: 'The series ends before its first date' };
   const endsInTime = rule.UNTIL ? dayOf(rule.UNTIL) <= farthest : nights.length === rule.COUNT;
   if (endsInTime && nights.length <= SERIES_LIMITS.dates) return { rule, nights, isOpenEnded: false };

@@ -1,1 +1,7 @@
-export { CalendarScreen as default } from '@/components/calendar/CalendarScreen';
+import { useLocalSearchParams } from 'expo-router';
+import { CalendarScreen } from '@/components/calendar/CalendarScreen';
+
+export default function CalendarRoute() {
+  const { month } = useLocalSearchParams<{ month?: string }>();
+  return <CalendarScreen linkedMonth={month} />;
+}

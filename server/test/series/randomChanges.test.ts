@@ -112,7 +112,7 @@ test('after any series edits, moves and cancellations, no RSVP is lost, no date 
       await checkRun({ server, venue, fan }, await postSeries(venue, rule, { startsAt }), steps, outcomes);
       bodyOf(await venue.patch('/me', { accountType: 'fan' }));
     }),
-    { seed: 2027, numRuns: Number(process.env.RUNS ?? 30) },
+    { seed: 2027, numRuns: 30 },
   );
   expect(outcomes).toEqual(new Set(KINDS));
 }, 120_000);

@@ -1,6 +1,5 @@
 import { monthOf, shiftMonth } from '@contract/calendars';
-import { router } from 'expo-router';
-import { BlankState, Button } from '@/design-system';
+import { BlankState } from '@/design-system';
 import type { MonthPages } from './useMonthPages';
 
 export function BlankMonth({ month, tonight, turnTo, onPost }: MonthPages & { onPost?: () => void }) {
@@ -29,13 +28,6 @@ export function BlankMonth({ month, tonight, turnTo, onPost }: MonthPages & { on
       title="Nothing booked yet"
       message="Post on any night, or bring in the calendar or spreadsheet that you already keep."
       action={{ label: 'Post a show', onPress: onPost }}
-    >
-      <Button
-        label="Import a calendar"
-        variant="quiet"
-        size="compact"
-        onPress={() => router.push('/bring')}
-      />
-    </BlankState>
+    />
   );
 }

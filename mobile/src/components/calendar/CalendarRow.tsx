@@ -15,6 +15,7 @@ export interface RowBehaviour {
 function detailOf(show: Show, namesPlace: boolean): string {
   const acts = show.lineup.map(({ name }) => name).filter((name) => name !== show.title);
   return [
+    show.venueId && !show.venueAccepted && 'Venue not confirmed',
     show.rsvpCount > 0 && `${show.rsvpCount} going`,
     show.seriesId && 'Repeats',
     namesPlace ? `${show.venueName}, ${townName(show.town)}` : acts.join(', '),

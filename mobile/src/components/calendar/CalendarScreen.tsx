@@ -1,5 +1,6 @@
+import { calendarQuerySchema } from '@contract/calendars';
 import { type Href, router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useRequests } from '@/api/calendarQueries';
 import { ListRow, Page, RoundButton, Sheet } from '@/design-system';
@@ -8,6 +9,7 @@ import { MonthView } from './MonthView';
 import { PublishSheet } from './PublishSheet';
 import { CornerCount } from './RequestCount';
 import { SetupInvitation } from './SetupInvitation';
+import { useMonthPages } from './useMonthPages';
 
 function RequestsButton() {
   const count = useRequests().data?.count;
@@ -23,8 +25,18 @@ function RequestsButton() {
   );
 }
 
-export function CalendarScreen() {
+/** A link may name a month to turn to, as an import does for the shows that it made. */
+export function CalendarScreen({ linkedMonth }: { linkedMonth?: string }) {
   const me = useMe();
+  const pages = useMonthPages(me.id);
+  const { turnTo } = pages;
+  useEffect(() => {
+    const month = calendarQuerySchema.safeParse({ month: linkedMonth }).data?.month;
+    if (!month) return;
+    turnTo(month);
+    router.setParams({ month: undefined });
+  }, [linkedMonth, turnTo]);
+
   const isVenue = me.accountType === 'venue';
   const [sheet, setSheet] = useState<'tools' | 'publish'>();
   const close = () => setSheet(undefined);
@@ -42,7 +54,7 @@ export function CalendarScreen() {
   return (
     <Page title="Calendar" actions={actions}>
       <SetupInvitation />
-      <MonthView accountId={me.id} />
+      <MonthView pages={pages} />
       <Sheet isOpen={sheet === 'tools'} title="Calendar tools" onClose={close}>
         <View>
           <ListRow

@@ -4,16 +4,17 @@ import type { Day } from '@contract/time';
 import { Pressable, View } from 'react-native';
 import { MARK_TONES } from '@/components/feed/ShowBadges';
 import { SmallFlyer } from '@/components/feed/SmallFlyer';
-import { Icon, type IconName, joinClasses, PRESSED, Text } from '@/design-system';
+import { ACCENT_FILL, Icon, type IconName, joinClasses, PRESSED, Text } from '@/design-system';
 import { sayDay, sayTime } from '@/utils/readerWords';
 
 const MARK_ICONS: Record<ShowMark, IconName> = {
   Hidden: 'eye-off',
-  Cancelled: 'x-circle',
+  Cancelled: 'x',
   'Sold out': 'minus-circle',
   'On now': 'radio',
 };
 const SHOWS_SPOKEN = 3;
+export const THUMBNAIL = 'aspect-[4/5] w-full';
 
 export const MarkIcon = ({ mark }: { mark: ShowMark }) => (
   <Icon name={MARK_ICONS[mark]} size={14} tone={MARK_TONES[mark]} />
@@ -46,7 +47,8 @@ function labelOf({ night, shows, now, tonight, invitation }: Props): string {
 export function DayTile(props: Props) {
   const { night, shows, now, tonight, invitation, isChosen, onPress } = props;
   const cover = shows.find(({ status }) => status === 'active') ?? shows[0];
-  const marks = marksAmong(shows, now).slice(0, 2);
+  const marks = marksAmong(shows, now);
+  const isPast = night < tonight;
   const isLit = isChosen ?? night === tonight;
   return (
     <Pressable
@@ -55,45 +57,53 @@ export function DayTile(props: Props) {
       accessibilityState={{ selected: isChosen }}
       disabled={!onPress}
       onPress={onPress}
-      className={joinClasses('flex-1 p-0.5', onPress && PRESSED)}
+      className={joinClasses('flex-1 gap-px p-0.5', onPress && PRESSED)}
     >
-      <View
-        className={joinClasses('aspect-[3/4] max-h-28 w-full rounded-media', night >= tonight && 'bg-chip')}
-      >
-        {cover && <SmallFlyer show={cover} className="absolute inset-0" />}
-        {isLit && <View className="absolute inset-0 rounded-media border-2 border-accent-ink" />}
+      <View className="h-5 flex-row items-center">
         <View
           className={joinClasses(
-            'min-w-[22px] items-center self-start rounded-br-media rounded-tl-[7px] px-1 py-0.5',
-            isLit ? 'bg-accent' : cover && 'bg-chip',
+            'items-center rounded-full',
+            isLit ? `min-w-6 px-1 ${ACCENT_FILL}` : 'px-0.5',
           )}
         >
           <Text
             variant="caption"
             weight="semibold"
-            tone={isLit ? 'onAccent' : cover ? 'ink' : 'muted'}
-            maxFontSizeMultiplier={1.3}
+            tone={isLit ? 'onAccent' : isPast ? 'muted' : 'ink'}
+            maxFontSizeMultiplier={1.2}
           >
             {Number(night.slice(-2))}
           </Text>
         </View>
-        {!cover && invitation && (
-          <View className="flex-1 items-center justify-center pb-1.5 opacity-60">
-            <Icon name="plus" size={15} tone="muted" />
-          </View>
-        )}
-        {(marks.length > 0 || shows.length > 1) && (
-          <View className="absolute bottom-0 right-0 min-h-5 flex-row items-center gap-0.5 rounded-br-[7px] rounded-tl-media bg-chip px-1">
+      </View>
+      <View className={THUMBNAIL}>
+        <View
+          className={joinClasses(
+            'absolute inset-0 items-center justify-center rounded-media bg-chip',
+            isPast && 'opacity-60',
+          )}
+        >
+          {cover ? (
+            <SmallFlyer show={cover} className="absolute inset-0" />
+          ) : (
+            invitation && <Icon name="plus" size={15} tone="muted" />
+          )}
+        </View>
+        {marks.length > 0 && (
+          <View className="absolute inset-x-0 bottom-0 h-5 flex-row items-center justify-evenly rounded-b-[7px] bg-chip">
             {marks.map((mark) => (
               <MarkIcon key={mark} mark={mark} />
             ))}
-            {shows.length > 1 && marks.length < 2 && (
-              <Text variant="caption" weight="bold" tone="ink" maxFontSizeMultiplier={1}>
-                +{shows.length - 1}
-              </Text>
-            )}
           </View>
         )}
+        {shows.length > 1 && (
+          <View className="absolute right-0 top-0 rounded-bl-media rounded-tr-[7px] bg-chip px-1 py-0.5">
+            <Text variant="caption" weight="bold" tone="ink" maxFontSizeMultiplier={1}>
+              +{shows.length - 1}
+            </Text>
+          </View>
+        )}
+        {isLit && <View className="absolute inset-0 rounded-media border-2 border-accent-ink" />}
       </View>
     </Pressable>
   );

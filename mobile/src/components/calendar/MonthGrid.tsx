@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { GUTTER, Skeleton, Text, usePageWidth } from '@/design-system';
 import { useNow } from '@/hooks/useNow';
 import { firstWeekday } from '@/platform/firstWeekday';
-import { DayTile, MarkIcon, marksAmong } from './DayTile';
+import { DayTile, MarkIcon, marksAmong, THUMBNAIL } from './DayTile';
 import { sayWeekday, showsByNight, weeksOf } from './monthLayout';
 import type { MonthPages } from './useMonthPages';
 
@@ -32,7 +32,7 @@ export function MonthGrid({ month, tonight, shows, tileFor }: Props) {
     if (monthOf(night) !== month || !shows) {
       return (
         <View key={night} className="flex-1 p-0.5">
-          {monthOf(night) === month && <Skeleton className="aspect-[3/4] max-h-28 w-full" />}
+          {monthOf(night) === month && <Skeleton className={`mt-[21px] ${THUMBNAIL}`} />}
         </View>
       );
     }
@@ -51,7 +51,7 @@ export function MonthGrid({ month, tonight, shows, tileFor }: Props) {
               weight="medium"
               numberOfLines={1}
               maxFontSizeMultiplier={1.2}
-              className="flex-1 text-center"
+              className="flex-1 px-1"
             >
               {sayWeekday(day)}
             </Text>

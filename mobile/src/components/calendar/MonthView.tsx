@@ -6,7 +6,7 @@ import type { Day } from '@contract/time';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { FailedState, Pill, RoundButton, Skeleton, Text } from '@/design-system';
+import { Button, FailedState, Pill, RoundButton, Skeleton, Text } from '@/design-system';
 import { useNow } from '@/hooks/useNow';
 import { useMe } from '@/store/sessionStore';
 import { openShow } from '@/utils/openShow';
@@ -16,7 +16,7 @@ import { MonthGrid } from './MonthGrid';
 import { NightList } from './NightList';
 import { NightSheet } from './NightSheet';
 import { useShowActions } from './ShowActions';
-import { useMonthPages } from './useMonthPages';
+import type { MonthPages } from './useMonthPages';
 
 const SHOWS_UNDER_GRID = 3;
 /** A grid of seven columns cannot grow with the text, so from this size the month opens as a list. */
@@ -30,9 +30,8 @@ function tallyOf(shows: Show[]): string {
 }
 
 /** An account's calendar. It does not scroll by itself. */
-export function MonthView({ accountId }: { accountId: string }) {
-  const pages = useMonthPages(accountId);
-  const { month, tonight, shows } = pages;
+export function MonthView({ pages }: { pages: MonthPages }) {
+  const { accountId, month, tonight, shows } = pages;
   const now = useNow();
   const actions = useShowActions();
   const hasLargeText = useWindowDimensions().fontScale >= LARGE_TEXT;
@@ -61,10 +60,20 @@ export function MonthView({ accountId }: { accountId: string }) {
       <View className="gap-2">
         <MonthBar {...pages} />
         <View className="flex-row items-center gap-2">
-          <Text variant="label" className="flex-1">
-            {shows && tallyOf(shows)}
-          </Text>
-          <Pill label="Today" disabled={month === monthOf(tonight)} onPress={() => pages.turnTo(undefined)} />
+          <View className="flex-1 items-start">
+            {isMine && shows?.length === 0 ? (
+              <Button
+                label="Import a calendar"
+                variant="quiet"
+                size="compact"
+                className="-mx-3.5"
+                onPress={() => router.push('/bring')}
+              />
+            ) : (
+              <Text variant="label">{shows && tallyOf(shows)}</Text>
+            )}
+          </View>
+          <Pill label="Today" onPress={() => pages.turnTo(undefined)} />
           <RoundButton
             icon={isList ? 'grid' : 'list'}
             label={isList ? 'Show as a grid' : 'Show as a list'}

@@ -1,8 +1,11 @@
+import { phaseOf } from '@contract/nights';
 import type { Show } from '@contract/shows';
+import { countWords } from '@contract/showWords';
 import type { Day } from '@contract/time';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, Text } from '@/design-system';
+import { useNow } from '@/hooks/useNow';
 import { sayNight } from '@/utils/readerWords';
 import { CalendarRow, type RowBehaviour } from './CalendarRow';
 import { showsByNight } from './monthLayout';
@@ -18,9 +21,22 @@ interface Props extends RowBehaviour {
 
 export function NightList({ shows, tonight, ...rows }: Props) {
   const [limit, setLimit] = useState(SHOWS_AT_A_TIME);
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const firstComing = useNow((now) => shows.findIndex((show) => phaseOf(show, now) !== 'past'));
+  // Late in the month, the shows that are over would push the coming ones off the screen.
+  const folded = isUnfolded || !tonight ? 0 : Math.max(0, firstComing);
   return (
     <View className="gap-3">
-      {[...showsByNight(shows.slice(0, limit))].map(([night, own]) => (
+      {folded > 0 && (
+        <Button
+          label={countWords(folded, 'earlier show')}
+          icon="chevron-up"
+          variant="secondary"
+          size="compact"
+          onPress={() => setIsUnfolded(true)}
+        />
+      )}
+      {[...showsByNight(shows.slice(folded, folded + limit))].map(([night, own]) => (
         <View key={night}>
           {tonight !== undefined && (
             <View className="flex-row items-center gap-3">
@@ -41,7 +57,7 @@ export function NightList({ shows, tonight, ...rows }: Props) {
           ))}
         </View>
       ))}
-      {shows.length > limit && (
+      {shows.length > folded + limit && (
         <Button
           label="Show more"
           variant="secondary"

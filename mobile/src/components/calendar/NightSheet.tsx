@@ -32,7 +32,7 @@ export function NightSheet({ night, shows, namesPlace, actions, onPost, onClose 
   return (
     <Sheet
       isOpen
-      title={sayDay(night, { isLong: true })}
+      title={sayDay(night)}
       onClose={onClose}
       footer={
         onPost && (

@@ -21,7 +21,7 @@ export function OverlapWarning({ query, skipNights }: Props) {
 
   const lines = overlaps
     .slice(0, SHOWS_NAMED)
-    .map((show) => `${show.title}, ${sayWhen(show, { hasEnd: true })}`);
+    .map((show) => `${sayWhen(show, { hasEnd: true })}: ${show.title}`);
   if (overlaps.length > SHOWS_NAMED) lines.push('and more');
   const title = overlaps.length === 1 ? 'Overlaps another show' : 'Overlaps other shows';
   return <Callout tone="warning" title={title} message={lines.join('\n')} />;

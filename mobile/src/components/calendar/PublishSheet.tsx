@@ -19,7 +19,7 @@ function LineToCopy({ label, hint, text, opens }: LineProps) {
   return (
     <FieldFrame label={label} hint={hint}>
       <View className="flex-row items-center rounded-control bg-chip py-1 pl-4 pr-1">
-        <Text selectable variant="caption" tone="ink" numberOfLines={2} className="flex-1">
+        <Text selectable variant="caption" tone="ink" numberOfLines={2} className="min-w-0 flex-1">
           {text}
         </Text>
         {opens !== undefined && (

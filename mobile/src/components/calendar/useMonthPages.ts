@@ -21,7 +21,7 @@ export function useMonthPages(accountId: string, openAt?: Month) {
   const { data, dataUpdatedAt, error, refetch } = useCalendarMonth(accountId, month);
   if (data && dataUpdatedAt > learntAt)
     setClock({ utcOffsetMinutes: data.utcOffsetMinutes, learntAt: dataUpdatedAt });
-  return { month, tonight, turnTo, shows: data?.shows, error, refetch };
+  return { accountId, month, tonight, turnTo, shows: data?.shows, error, refetch };
 }
 
 export type MonthPages = ReturnType<typeof useMonthPages>;
