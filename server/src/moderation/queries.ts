@@ -22,7 +22,7 @@ export const findReports = ({ db }: Scope, like: Partial<ReportRow>, limit = 1):
     .selectFrom('reports')
     .selectAll()
     .where((report) => report.and(like))
-    .limit(limit)
+    .limit(sql.lit(limit))
     .execute();
 
 export async function pageOfQueue(scope: Scope, { status, cursor, limit }: QueueQuery): Promise<ReportPage> {
@@ -34,7 +34,7 @@ export async function pageOfQueue(scope: Scope, { status, cursor, limit }: Queue
     .where(sql<boolean>`("caseId", id) > (${lastCaseId}, ${lastId})`)
     .orderBy('caseId')
     .orderBy('id')
-    .limit(limit + 1)
+    .limit(sql.lit(limit + 1))
     .execute();
   const { rows, nextCursor } = pageOf(found, limit, (row) => [row.caseId, row.id]);
 

@@ -28,7 +28,7 @@ export async function listAttendees(
     .where((user) => user.or({ hidden: 0, id: viewer.id }))
     .orderBy('rsvps.createdAt')
     .orderBy('rsvps.userId')
-    .limit(limit + 1)
+    .limit(sql.lit(limit + 1))
     .execute();
   const { rows, nextCursor } = pageOf(found, limit, (row) => [row.createdAt, row.id]);
   return { users: rows.map(({ createdAt, ...person }) => person), nextCursor };

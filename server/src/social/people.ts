@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Profile } from '@contract/accounts';
 import type { AccountSearch } from '@contract/social';
 import { searchWords } from '@contract/text';
@@ -48,7 +49,7 @@ export async function searchAccounts(
     })
     .orderBy('found.word')
     .orderBy('found.userId')
-    .limit(limit)
+    .limit(sql.lit(limit))
     .execute();
   return users.map(toProfile);
 }

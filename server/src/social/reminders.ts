@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { MAX_REMINDERS } from '@contract/social';
 import type { Scope } from '../context';
 import { SHOW_REF } from '../shows/showJson';
@@ -13,5 +14,5 @@ export const showsToRemindOf = ({ db, now }: Scope, userId: string): Promise<Sho
     .where('rsvps.startsAt', '>', now())
     .orderBy('rsvps.startsAt')
     .orderBy('rsvps.showId')
-    .limit(MAX_REMINDERS)
+    .limit(sql.lit(MAX_REMINDERS))
     .execute();

@@ -44,7 +44,7 @@ async function readFrom(lists: TabList[], { now, isPast, startsAt, id }: Positio
       .where(sql<boolean>`(listed."startsAt", listed."showId") ${sql.raw(beyond)} (${startsAt}, ${id})`)
       .orderBy('listed.startsAt', order)
       .orderBy('listed.showId', order)
-      .limit(wanted)
+      .limit(sql.lit(wanted))
       .execute();
 
   const rows = (await Promise.all(lists.map(read))).flat();
@@ -76,12 +76,12 @@ export async function pageOfTab(
 export async function countTab({ db }: Scope, viewer: Looker, userId: string, tab: ShowTab): Promise<number> {
   let total = 0;
   for (const list of listsOf(db, viewer, userId, tab)) {
-    const counted = list.select('listed.showId').limit(MAX_COUNTED + 1 - total);
+    const counted = list.select('listed.showId').limit(sql.lit(MAX_COUNTED + 1));
     const { count } = await db
       .selectFrom(counted.as('counted'))
       .select(({ fn }) => fn.countAll<number>().as('count'))
       .executeTakeFirstOrThrow();
     total += count;
   }
-  return total;
+  return Math.min(total, MAX_COUNTED + 1);
 }
