@@ -3,6 +3,7 @@ import type { Work } from '../context';
 import { flag } from '../db/tables';
 import { invalid } from '../http/failure';
 import { findOwnMedia, setMediaUses } from '../media/attachments';
+import { createPin } from '../places/pins';
 import { requirePlace } from '../shows/placing';
 import type { UserRow } from './tables';
 import { requireUser, toMe, updateUser } from './users';
@@ -14,17 +15,28 @@ async function useAsAvatar(work: Work, userId: string, url: string | null) {
   await setMediaUses(work, [{ holderId: userId, urls: url ? [url] : [] }]);
 }
 
+/** A venue's suggestion lasts only while its address is public, so no account keeps one as its own place. */
+async function placeColumns(work: Work, userId: string, placeId: string | null): Promise<Partial<UserRow>> {
+  if (!placeId) return { placeId: null, place: null };
+  const picked = await requirePlace(work, placeId, userId);
+  if (picked.venueId === userId) return {};
+
+  const { address: label, lat, lng, approximate } = picked;
+  const place = picked.venueId ? await createPin(work, userId, { label, lat, lng, approximate }) : picked;
+  return { placeId: place.placeId, place: JSON.stringify(place) };
+}
+
 export async function editMe(
   work: Work,
   userId: string,
-  { addressIsPublic, ...fields }: MeChanges,
+  { addressIsPublic, placeId, ...fields }: MeChanges,
 ): Promise<Me> {
   const user = await requireUser(work, userId);
   const changes: Partial<UserRow> = fields;
   if (fields.avatarUrl !== undefined) await useAsAvatar(work, userId, fields.avatarUrl);
   if (addressIsPublic !== undefined) changes.addressIsPublic = flag(addressIsPublic);
-  if (fields.placeId !== undefined && fields.placeId !== user.placeId) {
-    changes.place = fields.placeId && JSON.stringify(await requirePlace(work, fields.placeId, userId));
+  if (placeId !== undefined && placeId !== user.placeId) {
+    Object.assign(changes, await placeColumns(work, userId, placeId));
   }
   return toMe(await updateUser(work, user, changes));
 }

@@ -1,31 +1,43 @@
-import { hash, verify } from '@node-rs/argon2';
 import type { Session, SignIn, SignUp } from '@contract/accounts';
-import type { Context, Scope } from '../context';
+import type { Context, Work } from '../context';
 import { Refusal, invalid } from '../http/failure';
+import { hashPassword, isPasswordOf, withSamePassword } from './passwords';
 import { startSession } from './sessions';
-import { createUser, toMe } from './users';
+import type { UserRow } from './tables';
+import { createUser, findUserBy, toMe, updateUser } from './users';
 
-const findByEmail = ({ db }: Scope, email: string) =>
-  db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+export const sessionFor = async (work: Work, user: UserRow): Promise<Session> => ({
+  token: await startSession(work, user.id),
+  user: toMe(user),
+});
 
 export async function signUp(context: Context, { password, ...details }: SignUp): Promise<Session> {
-  const passwordHash = await hash(password);
+  const passwordHash = await hashPassword(password);
   return context.write(async (work) => {
-    if (await findByEmail(work, details.email)) {
+    if (await findUserBy(work, 'email', details.email)) {
       throw invalid({ email: 'That e-mail address already has an account. Sign in instead' });
     }
-    const user = await createUser(work, { ...details, passwordHash });
-    return { token: await startSession(work, user.id), user: toMe(user) };
+    return sessionFor(work, await createUser(work, { ...details, passwordHash }));
   });
 }
 
-export async function signIn(context: Context, { email, password }: SignIn): Promise<Session> {
-  const user = await findByEmail(context, email);
-  // Hashing for an unknown address too keeps the time taken from telling which part was wrong.
-  const matches = user?.passwordHash
-    ? await verify(user.passwordHash, password)
-    : await hash(password).then(() => false);
-  if (!user || !matches)
-    throw new Refusal(401, 'wrong_credentials', 'The e-mail address or the password is wrong');
-  return { token: await context.write((work) => startSession(work, user.id)), user: toMe(user) };
+/** With a `googleId`, the right password also links that Google account. */
+export async function signIn(
+  context: Context,
+  { email, password }: SignIn,
+  googleId?: string,
+): Promise<Session> {
+  const wrongCredentials = new Refusal(
+    401,
+    'wrong_credentials',
+    'The e-mail address or the password is wrong',
+  );
+  const checked = await findUserBy(context, 'email', email);
+  if (!(await isPasswordOf(checked, password)) || !checked) throw wrongCredentials;
+
+  return context.write(async (work) => {
+    const user = await withSamePassword(work, checked);
+    if (!user) throw wrongCredentials;
+    return sessionFor(work, googleId ? await updateUser(work, user, { googleId }) : user);
+  });
 }

@@ -7,6 +7,8 @@ import { v7 as newId } from 'uuid';
 import type { Scope, Work } from '../context';
 import { insertRows } from '../db/batches';
 import { notFound } from '../http/failure';
+import { indexVenue } from '../places/venueIndex';
+import { recheckStreams } from './sessions';
 import type { UserRow } from './tables';
 
 export async function findUsers({ db }: Scope, ids: string[]): Promise<Map<string, UserRow>> {
@@ -14,6 +16,13 @@ export async function findUsers({ db }: Scope, ids: string[]): Promise<Map<strin
   const users = await db.selectFrom('users').selectAll().where('id', 'in', ids).execute();
   return new Map(users.map((user) => [user.id, user]));
 }
+
+export const findUserBy = (
+  { db }: Scope,
+  column: 'email' | 'googleId',
+  value: string,
+): Promise<UserRow | undefined> =>
+  db.selectFrom('users').selectAll().where(column, '=', value).executeTakeFirst();
 
 export async function requireUser(scope: Scope, id: string): Promise<UserRow> {
   const user = (await findUsers(scope, [id])).get(id);
@@ -61,6 +70,7 @@ export async function createUser(
   };
   await work.db.insertInto('users').values(user).execute();
   await indexName(work, user);
+  await indexVenue(work, user, publicPlaceOf(user));
   return user;
 }
 
@@ -68,16 +78,23 @@ export async function updateUser(work: Work, before: UserRow, changes: Partial<U
   const user = { ...before, ...changes };
   const { id, ...columns } = user;
   await work.db.updateTable('users').set(columns).where('id', '=', id).execute();
-  if (user.displayName !== before.displayName || user.accountType !== before.accountType)
-    await indexName(work, user);
+  const differs = (...fields: (keyof UserRow)[]) => fields.some((field) => user[field] !== before[field]);
+  if (differs('displayName', 'accountType')) await indexName(work, user);
+  if (differs('displayName', 'accountType', 'place', 'addressIsPublic')) {
+    await indexVenue(work, user, publicPlaceOf(user));
+  }
+  if (differs('isModerator', 'hidden')) await recheckStreams(work, id);
   return user;
 }
 
 export const placeOfUser = (user: UserRow): Place | null => (user.place ? JSON.parse(user.place) : null);
 
 /** The address that anyone may know: a venue's, once its owner has called it public. */
-export const publicPlaceOf = (user: UserRow): Place | null =>
-  user.accountType === 'venue' && user.addressIsPublic ? placeOfUser(user) : null;
+export function publicPlaceOf(user: UserRow): Place | null {
+  const place = user.accountType === 'venue' && user.addressIsPublic ? placeOfUser(user) : null;
+  // A pin's own id works only for its maker; anyone can post at the venue's.
+  return place && { ...place, placeId: `venue:${user.id}`, venueId: user.id };
+}
 
 export const toProfile = (user: UserRow): Profile => ({
   id: user.id,

@@ -1,0 +1,51 @@
+import type { Work } from '../context';
+import { batchesOf } from '../db/batches';
+import { setMediaUses } from '../media/attachments';
+import { endSeries } from '../series/openSeries';
+import { findShows } from '../shows/queries';
+import { countRsvp, saveShows } from '../shows/save';
+import type { StoredShow } from '../shows/storedShow';
+import { recheckStreams } from './sessions';
+
+const SHOWS_PER_STEP = 100;
+
+async function* showsIn(work: Work, rows: { showId: string }[]): AsyncGenerator<StoredShow[]> {
+  for await (const batch of batchesOf(rows, SHOWS_PER_STEP)) {
+    const ids = batch.map(({ showId }) => showId);
+    yield [...(await findShows(work, ids)).values()];
+  }
+}
+
+/** The names on a show stay as plain text; only the links to the account go. */
+const withoutAccount = (show: StoredShow, userId: string, now: number): StoredShow => ({
+  ...show,
+  cancelled: show.cancelled || (show.ownerId === userId && show.startsAt > now),
+  lineup: show.lineup.map((act) => (act.userId === userId ? { ...act, userId: null } : act)),
+  ...(show.venueId === userId && { venueId: null, venueAccepted: false }),
+});
+
+export async function deleteAccount(work: Work, userId: string): Promise<void> {
+  const { db } = work;
+  const attended = await db.selectFrom('rsvps').select('showId').where('userId', '=', userId).execute();
+  const linked = await db
+    .selectFrom('showBands')
+    .select('showId')
+    .where('userId', '=', userId)
+    .union(db.selectFrom('shows').select('id as showId').where('ownerId', '=', userId))
+    .union(db.selectFrom('shows').select('id as showId').where('venueId', '=', userId))
+    .execute();
+
+  await endSeries(work, 'ownerId', userId);
+  // Sessions, RSVPs, saves, follows and all else that belongs to the account go with its row.
+  await db.deleteFrom('users').where('id', '=', userId).execute();
+  await setMediaUses(work, [{ holderId: userId, urls: [] }]);
+  await recheckStreams(work, userId);
+
+  for await (const shows of showsIn(work, attended)) {
+    for (const show of shows) await countRsvp(work, show, -1);
+  }
+  for await (const shows of showsIn(work, linked)) {
+    const edits = shows.map((before) => ({ before, after: withoutAccount(before, userId, work.now()) }));
+    await saveShows(work, edits);
+  }
+}
