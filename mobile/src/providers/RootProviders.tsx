@@ -6,7 +6,7 @@ import { queryClient } from '@/api/queryClient';
 import { ConfirmationOutlet, ThemeScope, ToastOutlet } from '@/design-system';
 import { useTickingClock } from '@/hooks/useNow';
 import { useSessionStore } from '@/store/sessionStore';
-import { OfflineFrame } from './OfflineFrame';
+import { StatusFrame } from './StatusFrame';
 import { SignedInServices } from './SignedInServices';
 import { SystemTheme } from './SystemTheme';
 import { useLaunch } from './useLaunch';
@@ -22,10 +22,10 @@ export function RootProviders({ children }: { children: ReactNode }) {
         <ThemeScope>
           <View className="flex-1 bg-page">
             <View className="w-full max-w-xl flex-1 self-center">
-              <OfflineFrame>
+              <StatusFrame>
                 {children}
                 <ToastOutlet />
-              </OfflineFrame>
+              </StatusFrame>
             </View>
           </View>
           {accountId !== undefined && <SignedInServices key={accountId} />}

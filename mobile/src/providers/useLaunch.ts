@@ -1,5 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
+import { useDraftStore } from '@/store/draftStore';
 import { useFilterStore } from '@/store/filterStore';
 import { useOriginStore } from '@/store/originStore';
 import { loadSession, useSessionStore } from '@/store/sessionStore';
@@ -13,7 +14,9 @@ export function useLaunch(): boolean {
   const hasTheme = useThemeStore((state) => state.hasLoaded);
   const hasOrigin = useOriginStore((state) => state.hasLoaded);
   const hasFilters = useFilterStore((state) => state.hasLoaded);
-  const hasLaunched = hasSession && hasTheme && hasOrigin && hasFilters;
+  // Screens load on first use, and signing out must clear the drafts even if Post was never opened.
+  const hasDrafts = useDraftStore((state) => state.hasLoaded);
+  const hasLaunched = hasSession && hasTheme && hasOrigin && hasFilters && hasDrafts;
 
   useEffect(() => {
     void loadSession();

@@ -12,6 +12,14 @@ jest.mock('expo-constants', () => {
   return { ...actual, __esModule: true, default: { ...actual.default, expoConfig: { scheme: 'localgigs' } } };
 });
 
+// A write that is held back for a second would land in the next test's storage.
+jest.mock('@tanstack/query-async-storage-persister', () => {
+  const { createAsyncStoragePersister } = jest.requireActual('@tanstack/query-async-storage-persister');
+  return {
+    createAsyncStoragePersister: (options) => createAsyncStoragePersister({ ...options, throttleTime: 0 }),
+  };
+});
+
 // Nothing is laid out here, and FlashList draws only what it measures to be in view.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });

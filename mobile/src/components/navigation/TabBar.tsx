@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { RequestCount } from '@/components/calendar/RequestCount';
 import {
   ACCENT_FILL,
   Icon,
@@ -16,9 +18,10 @@ interface TabProps extends Pick<BottomTabBarProps, 'state' | 'navigation'> {
   name: string;
   label: string;
   icon: IconName;
+  badge?: ReactNode;
 }
 
-function Tab({ name, label, icon, state, navigation }: TabProps) {
+function Tab({ name, label, icon, badge, state, navigation }: TabProps) {
   const isCurrent = state.routes[state.index]?.name === name;
   const tone = isCurrent ? 'accent' : 'muted';
   const open = () => {
@@ -36,7 +39,10 @@ function Tab({ name, label, icon, state, navigation }: TabProps) {
       onPress={open}
       className={joinClasses('flex-1 items-center justify-center gap-1', PRESSED)}
     >
-      <Icon name={icon} size={22} tone={tone} />
+      <View>
+        <Icon name={icon} size={22} tone={tone} />
+        {badge}
+      </View>
       <Text variant="caption" weight="semibold" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
@@ -72,7 +78,7 @@ export function TabBar({ state, navigation, insets, canPost }: BottomTabBarProps
       <Tab {...tabs} name="index" label="Feed" icon="music" />
       <Tab {...tabs} name="map" label="Map" icon="map" />
       {canPost && <PostButton />}
-      {canPost && <Tab {...tabs} name="calendar" label="Calendar" icon="calendar" />}
+      {canPost && <Tab {...tabs} name="calendar" label="Calendar" icon="calendar" badge={<RequestCount />} />}
       <Tab {...tabs} name="profile" label="Profile" icon="user" />
     </View>
   );

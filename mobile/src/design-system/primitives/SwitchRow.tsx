@@ -1,7 +1,11 @@
+import { PALETTES } from '@contract/palette';
 import { Switch } from 'react-native';
 import { usePalette } from '../theme';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
+
+// Pale in both themes, since it overhangs its track. react-native-web has a separate prop for it when on.
+const THUMB = { thumbColor: PALETTES.light.raised, activeThumbColor: PALETTES.light.raised };
 
 interface Props {
   title: string;
@@ -14,8 +18,6 @@ interface Props {
 
 export function SwitchRow({ value, onChange, disabled, ...row }: Props) {
   const palette = usePalette();
-  // react-native-web alone has a separate prop for the thumb of a switch that is on.
-  const thumb = { thumbColor: palette.raised, activeThumbColor: palette.raised };
   return (
     <ListRow
       {...row}
@@ -27,7 +29,7 @@ export function SwitchRow({ value, onChange, disabled, ...row }: Props) {
           disabled={disabled}
           trackColor={{ false: palette.outline, true: palette.accentInk }}
           ios_backgroundColor={palette.outline}
-          {...thumb}
+          {...THUMB}
         />
       }
     />
