@@ -29,6 +29,7 @@ const importRowSchema = z.object({
   venueName: z.string(),
   /** Left out where the row has no place, or is at the owner's own. */
   address: z.string().optional(),
+  town: z.string().optional(),
   approximate: z.boolean().optional(),
   /** The place as the file words it. */
   listedPlace: z.string().optional(),

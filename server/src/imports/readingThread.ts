@@ -2,12 +2,12 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { builtFile } from '../builtFile';
 import { Refusal } from '../http/failure';
+import { oneAtATime } from './oneAtATime';
 import type { Listings, ReadOptions, ReadResult, RefusalCode } from './readers/types';
 
 const TIME_LIMIT_MS = 20_000;
 const MEMORY_LIMIT_MB = 400;
 const IDLE_MS = 60_000;
-const MOST_WAITING = 16;
 
 export interface ThreadTask {
   bytes: Uint8Array;
@@ -26,8 +26,7 @@ export const badFile = (code: RefusalCode, message: string) =>
 
 let thread: Worker | undefined;
 let idleTimer: NodeJS.Timeout | undefined;
-let lastTask: Promise<unknown> = Promise.resolve();
-let waiting = 0;
+const inTurn = oneAtATime();
 
 function stopThread() {
   void thread?.terminate();
@@ -58,15 +57,7 @@ async function ask(task: ThreadTask): Promise<ThreadAnswer> {
 
 /** Reads one file at a time, away from the thread that answers the feed. The thread ends when it has been idle. */
 export async function readInThread(task: ThreadTask): Promise<ThreadReading> {
-  if (waiting >= MOST_WAITING)
-    throw new Refusal(503, 'busy', 'Many files are being read. Try again in a minute');
-  waiting += 1;
-  const turn = lastTask.then(() => ask(task)).finally(() => (waiting -= 1));
-  lastTask = turn.then(
-    () => undefined,
-    () => undefined,
-  );
-  const answer = await turn;
+  const answer = await inTurn(() => ask(task));
   if ('refusal' in answer) throw badFile(answer.refusal.code, answer.refusal.message);
   return answer;
 }

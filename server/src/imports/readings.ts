@@ -12,6 +12,7 @@ import { readInThread } from './readingThread';
 import type { ImportTables } from './tables';
 
 const USUAL_WINDOW_MS = 366 * DAY_MS;
+const MOST_PARTS_OF_A_SHORT_READING = 4;
 const BYTES_PER_PART = 96 * 1024;
 
 type Parts = Record<ImportTables['importParts']['kind'], string[]>;
@@ -73,21 +74,23 @@ export async function keepReading({ db }: Work, ownerId: string, reading: FreshR
   }
 }
 
-/** The outline is read last: while it is there, none of the parts can have been dropped. */
-async function loadStored({ db }: Scope, id: string, kind: keyof Parts) {
-  const parts: string[] = [];
-  const ofKind = db
+const findPart = ({ db }: Scope, readingId: string, kind: keyof Parts, position: number) =>
+  db
     .selectFrom('importParts')
     .select('content')
-    .where('readingId', '=', id)
-    .where('kind', '=', kind);
+    .where((part) => part.and({ readingId, kind, position }))
+    .executeTakeFirst();
+
+/** The outline is read last: while it is there, none of the parts can have been dropped. */
+async function loadStored(scope: Scope, id: string, kind: keyof Parts) {
+  const parts: string[] = [];
   for (;;) {
-    const part = await ofKind.where('position', '=', parts.length).executeTakeFirst();
+    const part = await findPart(scope, id, kind, parts.length);
     if (!part) break;
     parts.push(part.content);
     await setImmediate();
   }
-  const head = await db
+  const head = await scope.db
     .selectFrom('importReadings')
     .select('outline')
     .where('id', '=', id)
@@ -102,6 +105,10 @@ export const previewChanged = () =>
 export async function loadReading(scope: Scope, id: string): Promise<Reading> {
   const { outline, parts } = await loadStored(scope, id, 'entries');
   return { ...JSON.parse(outline), id, entries: await parseEntries(parts) };
+}
+
+export async function isLongReading(scope: Scope, id: string): Promise<boolean> {
+  return (await findPart(scope, id, 'entries', MOST_PARTS_OF_A_SHORT_READING)) !== undefined;
 }
 
 export async function loadSheet(scope: Scope, readingId: string): Promise<Buffer> {

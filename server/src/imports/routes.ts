@@ -15,7 +15,8 @@ import {
 import type { Routes } from '../http/api';
 import { blameSender, uploadedFile } from '../http/upload';
 import { requirePostingRights } from '../shows/posting';
-import { applyImport, undoImport } from './applying/apply';
+import { undoImport } from './applying/apply';
+import { applyWithoutStalling } from './applying/applyThread';
 import { linkRoutes } from './linked/routes';
 import { changePreview, openPreview, startPreview } from './previews';
 import type { BroughtFile } from './previews';
@@ -134,7 +135,9 @@ export const importRoutes: Routes = (api, context) => {
     ({ viewer, params: { id }, body }) => {
       const key = `${viewer.id} ${id}`;
       const onProgress = (fraction: number) => progress.set(key, fraction);
-      return applyImport(context, viewer.id, id, { ...body, onProgress }).finally(() => progress.delete(key));
+      return applyWithoutStalling(context, viewer.id, id, { ...body, onProgress }).finally(() =>
+        progress.delete(key),
+      );
     },
   );
 

@@ -72,13 +72,13 @@ test('new entries can be published unasked, and stay away once undone', async ()
   expect(await venue.shows()).toHaveLength(1);
 });
 
-test('a missing show waits for the owner, who is asked once', async () => {
+test('a missing show and a row with no place wait for the owner, who is asked once', async () => {
   const { venue, site, later } = await startLinked(calendar(OTTERS, HERONS));
-  site.serve(calendar(OTTERS));
+  site.serve(calendar(OTTERS, event('c', 'Mink', '2027-03-19T20:00', 'LOCATION:Barn\\, Nowhereton')));
 
-  expect((await venue.post(`${LINK}/check`)).body.link.waiting.missing).toBe(1);
+  expect((await venue.post(`${LINK}/check`)).body.link.waiting).toEqual({ fresh: 0, missing: 1, unfit: 1 });
   await venue.apply(bodyOf(await venue.post(`${LINK}/preview`)));
-  expect((await later()).waiting.missing).toBe(0);
+  expect((await later()).waiting).toEqual({ fresh: 0, missing: 0, unfit: 0 });
   expect((await venue.shows()).map(({ status }) => status)).toEqual(['active', 'active']);
 });
 

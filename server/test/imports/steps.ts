@@ -1,5 +1,11 @@
 import { bodyOf, signUp } from '../support/apiClient';
 
+const today = new Date();
+/** For tests on the real clock. Its first day may have begun somewhere, so they use the later ones. */
+export const NEXT_MONTH = new Date(Date.UTC(today.getUTCFullYear(), today.getUTCMonth() + 1))
+  .toISOString()
+  .slice(0, 7);
+
 /** A calendar entry in Nashville. `start` is a wall time, or a date for an all-day entry. */
 export function event(uid, title, start, ...lines) {
   const stamp = start.replace(/[-:]/g, '');

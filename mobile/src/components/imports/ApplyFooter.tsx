@@ -24,6 +24,14 @@ const askToCancel = (count: number) =>
     isDestructive: true,
   });
 
+function wordsFor(expected: ImportOutcome) {
+  const total = expected.created + expected.updated + expected.cancelled;
+  if (total === 0) return { caption: 'No show will change' };
+  return Object.values(expected).includes(total)
+    ? { caption: 'Nothing is published until you apply', label: `Apply: ${sayOutcome(expected)}` }
+    : { caption: sayOutcome(expected), label: `Apply ${countWords(total, 'change')}` };
+}
+
 export function ApplyFooter({ preview, ticks }: { preview: ImportPreview; ticks: Ticks }) {
   const { id, rows, missing, isLinked } = preview;
   const { mutate, isPending, error } = useApplyImport(id);
@@ -52,7 +60,7 @@ export function ApplyFooter({ preview, ticks }: { preview: ImportPreview; ticks:
   if (rows.length === 0 && !hasChoice && !isLinked)
     return <Button label="Try another file" onPress={goBack} />;
 
-  const summary = sayOutcome(expected);
+  const { caption, label } = wordsFor(expected);
   const isStuck =
     (preview.dateQuestion !== null && !preview.dateOrder) || (unfit > 0 && unfit === rows.length);
   return (
@@ -62,15 +70,11 @@ export function ApplyFooter({ preview, ticks }: { preview: ImportPreview; ticks:
         <ApplyProgress id={id} />
       ) : (
         <Text variant="caption" tone={unfit > 0 ? 'warning' : 'muted'} className="text-center">
-          {unfit > 0
-            ? `${countWords(unfit, 'row')} will be skipped unless corrected`
-            : summary
-              ? 'Nothing is published until you apply'
-              : 'No show will change'}
+          {unfit > 0 ? `${countWords(unfit, 'row')} will be skipped unless corrected` : caption}
         </Text>
       )}
       <Button
-        label={summary ? `Apply: ${summary}` : isLinked || isStuck ? 'Apply' : 'Done'}
+        label={label ?? (isLinked || isStuck ? 'Apply' : 'Done')}
         isBusy={isPending}
         disabled={isStuck}
         onPress={apply}

@@ -19,6 +19,7 @@ import {
 import type { LocalFile } from '@/platform/appendFile';
 import { pickDocument } from '@/platform/pickDocument';
 import { useMe } from '@/store/sessionStore';
+import { BringArt } from './BringArt';
 import { LinkedCalendar } from './LinkedCalendar';
 import { RecentImports } from './RecentImports';
 import { LinkSheet, openPreview, PasteSheet } from './sourceSheets';
@@ -34,9 +35,8 @@ function FileChooser() {
   }
   return (
     <View className="gap-3">
-      <Text>
-        Bring in the dates that you already keep. You see every row before anything is published, and
-        importing again only updates what changed.
+      <Text className="pb-2 text-center">
+        You see every row before anything is published. Importing again updates only what changed.
       </Text>
       <Button
         label={isPending ? 'Reading your file' : 'Choose a file'}
@@ -67,6 +67,7 @@ export function BringScreen() {
   if (!isPoster(useMe())) return <Redirect href="/" />;
   return (
     <Page hasBack title="Import a calendar">
+      {!data?.link && <BringArt />}
       <FileChooser />
       <View>
         <ListRow
@@ -79,7 +80,7 @@ export function BringScreen() {
           <ListRow
             icon="link"
             title="Link a calendar"
-            detail="Google, Outlook, iCloud or your website, kept in step"
+            detail="Stay in step with Google, Outlook or iCloud"
             onPress={() => setSheet('link')}
           />
         )}

@@ -38,8 +38,14 @@ function lookOf(row: ImportRow, isIn: boolean): { label: string; tone: Tone } {
   return row.offer && !row.problem ? { label: 'Left out', tone: 'muted' } : ACTION_LOOKS[row.action];
 }
 
-const sayPlace = ({ venueName, address, approximate }: ImportRow) =>
-  address && `${venueName}, ${address}${approximate ? ' (approximate)' : ''}`;
+function sayPlace({ title, venueName, address, town, approximate }: ImportRow) {
+  const where = approximate ? `${town} (approximate)` : address;
+  return where && (title.includes(venueName) ? where : `${venueName} · ${where}`);
+}
+
+/** "Needs a place" says it all where the file names none. */
+const sayProblem = ({ needs, listedPlace, problem }: ImportRow) =>
+  (needs !== 'place' || listedPlace) && problem;
 
 function sayChanges({ was, changes = [], title, startsAtLocal }: ImportRow) {
   if (!was) return undefined;
@@ -69,7 +75,7 @@ export function RowLine({
       onPress={needs || offer === 'create' || offer === 'update' ? () => onCorrect(row) : undefined}
     >
       <Facts {...lookOf(row, isIn)} facts={[time, row.soldOut && 'Sold out']} />
-      <Remark text={isIn ? sayPlace(row) : row.problem} />
+      <Remark text={isIn ? sayPlace(row) : sayProblem(row)} />
       <Remark text={offer === 'update' && sayChanges(row)} />
       <Remark
         text={isIn && row.looksLike && `Looks like “${row.looksLike}”, which is already listed`}
@@ -114,7 +120,9 @@ export function SeriesLine({ first, rows, isOpen, onToggle, ticks, onTick }: Ser
     >
       <Facts {...lookOf(lead, isIn)} facts={[dates]} />
       <Remark
-        text={(!isIn && lead.problem) || (startsAtLocal && `From ${sayStart({ startsAtLocal, timeTba })}`)}
+        text={
+          (!isIn && sayProblem(lead)) || (startsAtLocal && `From ${sayStart({ startsAtLocal, timeTba })}`)
+        }
       />
       <Remark text={isIn && sayPlace(lead)} />
       <Remark

@@ -3,24 +3,15 @@ import { countWords } from '@contract/showWords';
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { hasFailureCode } from '@/api/failures';
 import { usePreview } from '@/api/importQueries';
-import {
-  BlankState,
-  CountTabs,
-  FailedState,
-  GUTTER,
-  Page,
-  RoundButton,
-  Skeleton,
-  Text,
-} from '@/design-system';
+import { BlankState, FailedState, GUTTER, Page, Pill, RoundButton, Skeleton, Text } from '@/design-system';
 import { ApplyFooter } from './ApplyFooter';
 import { ColumnsSheet } from './ColumnsSheet';
 import { CorrectionSheet } from './CorrectionSheet';
 import { MissingLine, RowLine, SeriesLine } from './PreviewLineKinds';
-import { filterTabsOf, linesOf, type PreviewLine, type RowFilter } from './previewLines';
+import { filtersOf, linesOf, type PreviewLine, type RowFilter } from './previewLines';
 import { PreviewQuestions } from './PreviewQuestions';
 import type { SetTicks, Ticks } from './ticks';
 
@@ -31,8 +22,8 @@ function OpenPreview({ preview }: { preview: ImportPreview }) {
   const [correcting, setCorrecting] = useState<ImportRow>();
   const [showsColumns, setShowsColumns] = useState(false);
 
-  const tabs = useMemo(() => filterTabsOf(preview), [preview]);
-  const filter = tabs.some(({ value }) => value === chosenFilter) ? chosenFilter : 'all';
+  const filters = useMemo(() => filtersOf(preview), [preview]);
+  const filter = filters.some(({ value }) => value === chosenFilter) ? chosenFilter : 'all';
   const lines = useMemo(() => linesOf(preview, filter, openSeriesId), [preview, filter, openSeriesId]);
   const onTick: SetTicks = (ids, isTicked) =>
     setTicks((before) => new Map([...before, ...ids.map((id) => [id, isTicked] as const)]));
@@ -82,10 +73,20 @@ function OpenPreview({ preview }: { preview: ImportPreview }) {
       }
       footer={<ApplyFooter preview={preview} ticks={ticks} />}
     >
-      {preview.rows.length > 0 && (
-        <View className="px-5">
-          <CountTabs<RowFilter> tabs={tabs} value={filter} onChange={setFilter} />
-        </View>
+      {filters.length > 2 && (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0">
+          <View role="radiogroup" aria-label="Rows to list" className="flex-row gap-2 px-5 pb-1">
+            {filters.map(({ value, label, count }) => (
+              <Pill
+                key={value}
+                role="radio"
+                label={`${label} ${count}`}
+                isSelected={value === filter}
+                onPress={() => setFilter(value)}
+              />
+            ))}
+          </View>
+        </ScrollView>
       )}
       <FlashList
         key={filter}

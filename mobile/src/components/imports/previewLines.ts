@@ -22,15 +22,15 @@ export type PreviewLine = { key: string } & (
   | { kind: 'row'; row: ImportRow }
 );
 
-export function filterTabsOf({ rows }: ImportPreview) {
-  const tabs = (Object.keys(ACTION_LOOKS) as ImportRow['action'][]).map((value) => ({
+export function filtersOf({ rows }: ImportPreview) {
+  const filters = (Object.keys(ACTION_LOOKS) as ImportRow['action'][]).map((value) => ({
     value,
     label: ACTION_LOOKS[value].label,
     count: rows.filter(({ action }) => action === value).length,
   }));
   return [
     { value: 'all' as const, label: 'All', count: rows.length },
-    ...tabs.filter(({ count }) => count > 0),
+    ...filters.filter(({ count }) => count > 0),
   ];
 }
 
@@ -60,22 +60,25 @@ export function linesOf(
   );
 
   const missing = filter === 'all' ? preview.missing : [];
-  const series = [...bySeries].flatMap(([id = '', rows]): PreviewLine[] => {
-    const [first] = rows;
-    if (!first || isSingle(first)) return [];
-    const isOpen = id === openSeriesId;
-    return [
-      { kind: 'series', key: `series ${id}`, id, first, rows, isOpen },
-      ...(isOpen ? rows.map(lineOf) : []),
-    ];
-  });
+  const isSkipped = (rows: ImportRow[]) => rows.every(({ action, needs }) => action === 'skip' && !needs);
+  const seriesLines = (ofSkipped: boolean) =>
+    [...bySeries].flatMap(([id = '', rows]): PreviewLine[] => {
+      const [first] = rows;
+      if (!first || isSingle(first) || isSkipped(rows) !== ofSkipped) return [];
+      const isOpen = id === openSeriesId;
+      return [
+        { kind: 'series', key: `series ${id}`, id, first, rows, isOpen },
+        ...(isOpen ? rows.map(lineOf) : []),
+      ];
+    });
   return [
     ...headed(
       'No longer announced',
       missing.map((show) => ({ kind: 'missing', key: show.showId, show })),
       'These shows stay unless you tick them to be cancelled.',
     ),
-    ...headed('Repeating', series),
+    ...headed('Repeating', seriesLines(false)),
     ...[...byMonth].flatMap(([month, rows]) => headed(month ? sayMonth(month) : 'No date', rows.map(lineOf))),
+    ...headed('Repeating, skipped', seriesLines(true)),
   ];
 }

@@ -13,7 +13,7 @@ import { changeRecord, openReadingIdOf, requireImporter, requireRecord, requireR
 import type { ImportRecord } from '../tables';
 import { carryOut } from './carryOut';
 
-interface Order extends ApplyChoices {
+export interface Order extends ApplyChoices {
   onProgress(fraction: number): void;
 }
 

@@ -60,8 +60,7 @@ export async function carryOut(work: Work, plan: Plan, decisions: Decisions): Pr
   }
   await saveListings(work, writes, { onProgress: (saved) => decisions.onProgress?.(saved / writes.length) });
 
-  const kept = decisions.unattended ? [] : plan.missing.filter(({ show }) => !doomed.has(show));
-  await remember(work, plan, rulings, new Set(kept.map(({ show }) => show.id)));
+  await remember(work, plan, rulings, !decisions.unattended);
   await queueImages(work, plan.owner.id, rulings.flatMap(newImageOf));
   return {
     created: appliedAs('create').length,

@@ -60,7 +60,7 @@ function trackAfter({ draft, verdict, fate, madeId }: Ruling, plan: Plan, series
         }
       : (track?.applied ?? null),
     declined: isInStep ? null : ((fate === 'declined' ? verdict.offer : track?.declined) ?? null),
-    isKept: Boolean(verdict.withdrawn && track?.isKept),
+    isKept: Boolean((verdict.withdrawn ?? verdict.needs) && track?.isKept),
   };
 }
 
@@ -69,7 +69,7 @@ export async function remember(
   work: Work,
   plan: Plan,
   rulings: Ruling[],
-  keptIds: Set<string>,
+  ownerLooked: boolean,
 ): Promise<void> {
   const seriesOf = new Map<string | undefined, Track['series']>();
   for (const [key, dates] of groupBy(rulings, ({ draft }) => draft.entry.seriesKey)) {
@@ -79,13 +79,15 @@ export async function remember(
   for await (const batch of batchesOf(rulings, 50)) {
     for (const ruling of batch) {
       const { track, entry } = ruling.draft;
-      if (ruling.fate === 'waits' || (ruling.fate === 'passed' && !track)) continue;
+      const isSeenUnfit = ownerLooked && ruling.verdict.needs !== undefined;
+      if (ruling.fate === 'waits' || (ruling.fate === 'passed' && !track && !isSeenUnfit)) continue;
       const after = trackAfter(ruling, plan, seriesOf.get(entry.seriesKey) ?? null);
+      after.isKept ||= isSeenUnfit;
       if (!isDeepStrictEqual(track, after)) changed.set(after.id, after);
     }
   }
-  for (const { track, show } of plan.missing) {
-    if (keptIds.has(show.id) && !track.isKept)
+  for (const { track } of plan.missing) {
+    if (ownerLooked && !track.isKept)
       changed.set(track.id, { ...(changed.get(track.id) ?? track), isKept: true });
   }
   await saveTracks(work, plan.owner.id, [...changed.values()]);

@@ -17,7 +17,8 @@ const waitingIn = ({ steps, missing }: Plan, publishesNew: boolean): Waiting => 
     ? 0
     : steps.filter(({ verdict }) => verdict.offer === 'create' && !verdict.problem).length,
   missing: missing.filter(({ track }) => !track.isKept).length,
-  unfit: steps.filter(({ draft, verdict }) => verdict.needs && !draft.entry.withheld).length,
+  unfit: steps.filter(({ draft, verdict }) => verdict.needs && !draft.entry.withheld && !draft.track?.isKept)
+    .length,
 });
 
 async function keepInStep(work: Work, link: LinkRecord, input: PlanInput, publishesNew: boolean) {

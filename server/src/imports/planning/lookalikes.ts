@@ -4,6 +4,7 @@ import { groupBy } from '@contract/lists';
 import { TOWN_REACH_KM } from '@contract/places';
 import { nightOf } from '@contract/nights';
 import { DAY_MS, HOUR_MS } from '@contract/time';
+import { SAME_PLACE_KM } from '../../calendars/clashes';
 import type { Scope } from '../../context';
 import { cellOf } from '../../feed/globe';
 import { findShows } from '../../shows/queries';
@@ -11,7 +12,6 @@ import type { StoredShow } from '../../shows/storedShow';
 import type { Draft } from './drafts';
 import { areAlike } from './likeness';
 
-const SAME_PLACE_KM = 0.15;
 const SAME_PLACE_DEGREES = { lat: 0.0014, lng: 0.005 };
 /** Doors and show times differ by less; an early and a late set by more. */
 const SAME_SET_MS = 1.5 * HOUR_MS;

@@ -29,6 +29,7 @@ function toRow({ draft, verdict, lookalike }: Step): ImportRow {
     seriesId: entry.seriesKey,
     venueName: terms.venueName,
     address: away?.address,
+    town: away?.town,
     approximate: away?.approximate,
     listedPlace: (!spot.isOwn && spot.listed) || undefined,
     was: changing && {

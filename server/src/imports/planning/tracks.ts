@@ -53,7 +53,7 @@ export interface Track {
   } | null;
   /** What the owner chose not to apply. */
   declined: Offer | null;
-  /** The owner saw that the file had dropped the show, and let it stand. */
+  /** The owner has seen that the show was dropped, or that the row lacks a date or a place, and let it be. */
   isKept: boolean;
 }
 
