@@ -165,23 +165,23 @@ describe('text', () => {
       description: `${'🎸'.repeat(499)}…`,
       ticketUrl: undefined,
     });
-    expect(long.notes.join(' ')).toMatch(
-      /title was shortened.*http:\/\/tickets.test\/1.*description was shortened/,
-    );
+    expect(long.notes.join(' ')).toMatch(/title was shortened.*not https.*description was shortened/);
   });
 
-  test('the link, the image, the price and the pin are taken', async () => {
+  test('the link, the image, the price, the genres and the pin are taken', async () => {
     const lines = [
       'URL:https://tickets.test/1',
       'ATTACH;FMTTYPE=application/pdf:https://127.0.0.1/rider.pdf',
       'ATTACH:https://127.0.0.1/a.jpg',
       'DESCRIPTION:Trio\\nCOVER: $15',
       'GEO:35.9;-79.1',
+      'CATEGORIES:Live,Hip Hop,Indie Rock',
     ];
     expect(await entry(...lines)).toMatchObject({
       ticketUrl: 'https://tickets.test/1',
       imageUrl: 'https://127.0.0.1/a.jpg',
       price: '$15',
+      genres: ['hip-hop', 'rock', 'indie'],
       place: { lat: 35.9, lng: -79.1 },
     });
   });

@@ -11,7 +11,7 @@ describe('dates', () => {
     '2027-03-19', '2027/3/19', '20270319', '3/19/2027', '3/19/27', '19/03/2027', '19.3.27', '19. 3. 2027', '3/19',
     '19-Mar-27', '19/March/2027', 'March 19th, 2027', 'Fri, Mar 19', 'FRIDAY 19TH OF MARCH', 'Mar 19 (Fri)',
     "Mar. 19 '27", 'Fri 3/19', 'Fr., 19. März 2027', '19 de marzo de 2027', 'vendredi 19 mars', 'Mar 19-21', '46465',
-    '2027-03-19 00:00:00', '2027-03-19T00:00:00+00:00',
+    '２０２７年３月１９日', '2027-03-19 00:00:00', '2027-03-19T00:00:00+00:00',
   ])('%s is 19 March 2027, with no time', async (date) => {
     expect(await entriesOf(dated(date))).toMatchObject([{ start: '2027-03-19T20:00', timeTba: true, problem: undefined }]);
   });

@@ -6,7 +6,7 @@ import { foldText } from '@contract/text';
 import { stated } from './location';
 import { descriptionMarkers, splitMarkers, withheldFor } from './markers';
 import type { Marker } from './markers';
-import { plainLine, plainText, quoted, shorten, typedText } from './text';
+import { plainLine, plainText, shorten, typedText } from './text';
 import type { ListedPlace, ListingDetails } from './types';
 
 /** An entry's fields as the file has them. What it lacks is empty. */
@@ -36,7 +36,7 @@ function ticketLink(written: string, notes: string[]): string | undefined {
   const bare = /^[a-z][\w-]*(?:\.[\w-]+)*\.[a-z]{2,}(?:\/\S*)?$/i.test(written);
   const link = bare ? `https://${written}` : /\b[a-z]{3,10}:\S+/i.exec(written)?.[0];
   if (!link || (link.length <= MAX_URL_LENGTH && isHttpsUrl(link) && !/\p{Cc}/u.test(link))) return link;
-  notes.push(`The ticket link ${quoted(link)} was left out: it must be a link that starts with https://.`);
+  notes.push('The ticket link was left out: it is not https.');
   return undefined;
 }
 

@@ -7,7 +7,7 @@ const STREET_WORD = /\S (?:st|street|rd|road|ave|avenue|blvd|boulevard|lane|driv
 const POSTCODE =
   /\b(?:\d{4} ?[A-Z]{2}(?= )|\d{4,6}(?:-\d{3,4})?|[A-Z]\d[A-Z] ?\d[A-Z]\d|[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2})\b/g;
 const REGION_CODE = /^[A-Z]{2,3}$/;
-const NOWHERE = /^(?:n\/?a|tb[acd]|none|unknown|https?:\S+|[^\p{L}\d]*)$/iu;
+const NOWHERE = /^(?:n\/?a|tb[acd]|none|unknown|https?:\S+|[^\p{L}\p{N}]*)$/iu;
 
 /** A cell's text, unless it only says that there is nothing to say. */
 export const stated = (text: string): string | undefined => (NOWHERE.test(text) ? undefined : text);

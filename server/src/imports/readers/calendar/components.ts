@@ -14,10 +14,14 @@ interface Property extends Pick<LineHead, 'parameters'> {
 const UNTYPED = { ...ICAL.design.icalendar, property: {}, param: {}, value: {} };
 const TEXT = ICAL.design.icalendar.value.text as { fromICAL: (escaped: string) => string };
 
+// The library's work grows with the square of the number of parameters. Apple's map handles are the longest.
+const LONGEST_HEAD = 4000;
+
 export function parseHead(head: string): LineHead | undefined {
   const name = /^[a-z][a-z\d-]*(?=[:;])/i.exec(head)?.[0].toUpperCase();
-  if (!name) return undefined;
+  if (!name || head.length > LONGEST_HEAD) return undefined;
   if (head[name.length] === ':') return { name, parameters: {} };
+  if (!/^[^=]+[^;=]=/.test(head)) return undefined;
   try {
     const [, parameters] = ICAL.parse.property(head, UNTYPED) as [string, LineHead['parameters']];
     return { name, parameters };

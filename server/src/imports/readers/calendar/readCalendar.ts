@@ -15,7 +15,7 @@ import { splitCalendar } from './splitCalendar';
 import { calendarZones } from './stamps';
 import type { CalendarZones } from './stamps';
 
-const RULES_TIME_LIMIT_MS = 10_000;
+const RULES_TIME_LIMIT_MS = 4000;
 
 const isChangedDate = (event: CalendarEvent) => event.lines.has('RECURRENCE-ID');
 const repeats = ({ lines }: CalendarEvent) => lines.has('RDATE') || lines.value('RRULE') !== '';

@@ -70,10 +70,13 @@ export function occurrencesOf(
   // Some exporters exclude each date that they change; an exclusion made after the change deletes the date.
   for (const wall of excluded)
     if ((changes.get(wall)?.sequence() ?? Infinity) < series.sequence()) changes.delete(wall);
-  const regular = [...walls].map((wall) => {
-    const { event = series, shift = 0 } = onward.find(({ since }) => since < wall) ?? {};
-    return { slot: slotOf(wall), event, wall: wall + shift };
-  });
+  let inForce = { event: series, shift: 0 };
+  const regular = [...walls]
+    .sort((a, b) => a - b)
+    .map((wall) => {
+      while ((onward.at(-1)?.since ?? Infinity) < wall) inForce = onward.pop() ?? inForce;
+      return { slot: slotOf(wall), event: inForce.event, wall: wall + inForce.shift };
+    });
   return [
     ...regular,
     ...[...changes].map(([wall, event]) => ({ slot: slotOf(wall), event, wall: event.start?.wall })),

@@ -3,7 +3,7 @@ import { clocksInCell } from '../clocks';
 import { stated } from '../location';
 import { plainLine, shorten } from '../text';
 import { weekdayNamed } from './dateWords';
-import { filledCount, withoutSerial } from './grid';
+import { filledCount } from './grid';
 import { fieldOfHeader } from './headers';
 import type { Table } from './table';
 import { looksLikeDate } from './writtenDates';

@@ -25,11 +25,11 @@ export function textOfMoment(ms: number): string {
   return clock === '00:00' ? dayOf(wall) : `${dayOf(wall)} ${clock}`;
 }
 
-/** A date or time cell that lost its format shows Excel's count of days. */
-export const withoutSerial = (cell: string): string =>
+/** A date or time cell in plain figures: not full-width ones, nor the count of days that Excel shows unformatted. */
+export const inPlainFigures = (cell: string): string =>
   /^(?:[3-6]\d{4}(?:\.\d+)?|0\.(?:\d{3,}|5|75))$/.test(cell)
     ? textOfMoment(EXCEL_EPOCH + Number(cell) * DAY_MS)
-    : cell;
+    : cell.normalize('NFKC');
 
 export const filledCount = (cells: string[]): number =>
   cells.reduce((count, cell) => count + (cell ? 1 : 0), 0);

@@ -4,7 +4,7 @@ import type { Marker } from '../markers';
 import { plainLine } from '../text';
 import { midnightOf } from '../times';
 import { inOrder } from './dateOrder';
-import { withoutSerial } from './grid';
+import { inPlainFigures } from './grid';
 import { cellsOf, lineOf } from './rows';
 import type { Layout, ShowRow } from './rows';
 import { readWrittenDate } from './writtenDates';
@@ -20,7 +20,7 @@ export const onlySaysState = (cell: string): boolean =>
 
 /** Where a date reads both ways the later reading counts, since announcing early cannot be undone. */
 function liesAhead(text: string, now: number): boolean {
-  const written = readWrittenDate(withoutSerial(text));
+  const written = readWrittenDate(inPlainFigures(text));
   return (written ? [inOrder(written, 'dayFirst'), inOrder(written, 'monthFirst')] : []).some((date) => {
     const year = date.year ?? inferYears([{ date, headingYear: undefined }], now)[0] ?? 0;
     return (midnightOf(year, date.month, date.day) ?? 0) > now;

@@ -7,7 +7,7 @@ import type { Span } from '../times';
 import type { ListingTimes } from '../types';
 import { offsetMinutes } from '../zoneNames';
 import { inOrder } from './dateOrder';
-import { withoutSerial } from './grid';
+import { inPlainFigures } from './grid';
 import { lineOf } from './rows';
 import type { ShowRow } from './rows';
 import { readWrittenDate } from './writtenDates';
@@ -21,7 +21,7 @@ function timeBeside(rest = ''): string {
   return /^\d+ \p{L}{4}/u.test(time) ? '' : time;
 }
 
-const startText = (row: ShowRow) => withoutSerial(lineOf(row, 'time')) || timeBeside(row.date?.rest);
+const startText = (row: ShowRow) => inPlainFigures(lineOf(row, 'time')) || timeBeside(row.date?.rest);
 
 /** Reads the times of one sheet's rows, which repeat the same few cells. */
 export class RowClocks {
@@ -53,12 +53,12 @@ export class RowClocks {
   }
 
   timesOf(row: ShowRow, midnight: number, title: string, zone: string | undefined): ListingTimes {
-    const [main, doors] = [this.inCell(startText(row)), this.inCell(withoutSerial(lineOf(row, 'doors')))];
-    const endDate = readWrittenDate(withoutSerial(lineOf(row, 'endDate')));
+    const [main, doors] = [this.inCell(startText(row)), this.inCell(inPlainFigures(lineOf(row, 'doors')))];
+    const endDate = readWrittenDate(inPlainFigures(lineOf(row, 'endDate')));
     const clocks = {
       start: this.onSheetClock(main.start ?? (doors.doors && doors.start)),
       doors: doors.doors ?? doors.start ?? main.doors,
-      end: this.inCell(withoutSerial(lineOf(row, 'endTime')) || timeBeside(endDate?.rest)).start ?? main.end,
+      end: this.inCell(inPlainFigures(lineOf(row, 'endTime')) || timeBeside(endDate?.rest)).start ?? main.end,
     };
     const span = spanOnDay(midnight, clocks, title);
     if (!span) {

@@ -1,7 +1,7 @@
 import type { SheetColumn, SheetField } from '@contract/sheets';
 import { plainLine } from '../text';
 import { monthNamed, weekdayNamed } from './dateWords';
-import { filledCount, withoutSerial } from './grid';
+import { filledCount, inPlainFigures } from './grid';
 import type { Table } from './table';
 import { readWrittenDate } from './writtenDates';
 import type { WrittenDate } from './writtenDates';
@@ -90,7 +90,7 @@ export function showRowsOf(layout: Layout): ShowRow[] {
   const rows: ShowRow[] = [];
   for (const cells of table.rows) {
     const row = { layout, cells };
-    const dateText = withoutSerial(lineOf(row, 'date') || lineOf(row, 'day'));
+    const dateText = inPlainFigures(lineOf(row, 'date') || lineOf(row, 'day'));
     const date = dateOf(row, dateText, heading);
     if (!date && filledCount(cells) === 1) {
       heading = headingAfter(heading, plainLine(cells.join('')));

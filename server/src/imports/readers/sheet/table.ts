@@ -1,5 +1,5 @@
 import { plainLine } from '../text';
-import { filledCount, withoutSerial } from './grid';
+import { filledCount, inPlainFigures } from './grid';
 import type { Grid } from './grid';
 import { headerScore } from './headers';
 import { looksLikeDate } from './writtenDates';
@@ -19,7 +19,7 @@ const ROWS_SEARCHED = 30;
 
 export function headerIndex(rows: string[][]): number {
   const top = rows.slice(0, ROWS_SEARCHED);
-  const isDated = top.map((row) => row.some((cell) => looksLikeDate(withoutSerial(cell))));
+  const isDated = top.map((row) => row.some((cell) => looksLikeDate(inPlainFigures(cell))));
   // One date above the header is "Last updated"; two in a row are shows.
   const firstShow = isDated.findIndex((dated, index) => dated && isDated[index + 1] !== false);
   const above = firstShow < 0 ? top : top.slice(0, firstShow);
