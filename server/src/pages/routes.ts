@@ -7,7 +7,6 @@ import { DAY_MS } from '@contract/time';
 import type { Context } from '../context';
 import type { Api, Routes } from '../http/api';
 import { notFound } from '../http/failure';
-import { calendarText, eventText } from './calendarFile';
 import { sendDocument } from './documents';
 import { STYLE_SOURCE, missingPage } from './layout';
 import type { Visit } from './layout';
@@ -104,6 +103,7 @@ const calendarFileRoutes: Routes = (api, context) => {
     const { show } = (await findPublicShow(context, request.params.id)) ?? {};
     if (!show) throw notFound('show');
     const { origin } = visitOf(context, request);
+    const { calendarText, eventText } = await import('./calendarFile');
     return sendDocument(reply.type(CALENDAR), [origin, show], () => calendarText([eventText(show, origin)]));
   });
 
@@ -112,6 +112,7 @@ const calendarFileRoutes: Routes = (api, context) => {
     if (!venue) throw notFound('venue');
     const { origin, now } = visitOf(context, request);
     const entries = await entriesSince(context, venue, now - FEED_KEEPS_PAST_MS);
+    const { calendarText, eventText } = await import('./calendarFile');
     const versions = entries.map(({ id, version }) => [id, version]);
     return sendDocument(reply.type(CALENDAR), [origin, venue, versions], async () =>
       calendarText(await writeShows(context, venue, entries, (show) => eventText(show, origin)), venue),
