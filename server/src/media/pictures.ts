@@ -14,14 +14,15 @@ sharp.unblock({
 });
 sharp.cache(false);
 
-/** Ten cards and their data must fit in the 300 KB that the feed's first screen may weigh. */
-const CARD_BYTES = 24_000;
+/** A page of twenty cards and its data must fit in the 300 KB that the feed's first screen may weigh. */
+const CARD_BYTES = 13_000;
 const CARD_STEPS = [
-  { width: 480, quality: 72 },
-  { width: 400, quality: 50 },
-  { width: 320, quality: 40 },
-  { width: 200, quality: 30 },
-];
+  { width: 360, quality: 68 },
+  { width: 340, quality: 45 },
+  { width: 300, quality: 35 },
+  { width: 220, quality: 30 },
+  { width: 140, quality: 30 },
+] as const;
 
 export interface Picture {
   full: Buffer;
@@ -34,22 +35,21 @@ export interface Picture {
 const shrunk = (image: Sharp, size: { width: number; height: number }) =>
   image.resize({ ...size, fit: 'inside', withoutEnlargement: true });
 
-async function cardCopyOf(full: Buffer) {
-  let card = full;
+const cardBox = (width: number) => ({ width, height: width * 1.5 });
+
+async function cardCopyOf(small: Sharp) {
+  let card: Buffer = Buffer.alloc(0);
   for (const { width, quality } of CARD_STEPS) {
-    card = await shrunk(sharp(full), { width, height: width * 1.5 })
-      .webp({ quality, effort: 2, smartSubsample: true })
-      .toBuffer();
+    card = await shrunk(small.clone(), cardBox(width)).webp({ quality, effort: 2 }).toBuffer();
     if (card.length <= CARD_BYTES) break;
   }
   return card;
 }
 
-async function placeholderOf(full: Buffer) {
-  const { data, info } = await shrunk(sharp(full), { width: 48, height: 48 })
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
+const pixelsOf = (image: Sharp) => image.raw().toBuffer({ resolveWithObject: true });
+
+async function placeholderOf(small: Sharp) {
+  const { data, info } = await pixelsOf(shrunk(small.clone(), { width: 32, height: 32 }).ensureAlpha());
   return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
 }
 
@@ -60,7 +60,9 @@ async function copiesOf(image: Sharp): Promise<Picture> {
     // Full colour resolution keeps small coloured lettering sharp.
     .jpeg({ quality: 82, chromaSubsampling: '4:4:4' })
     .toBuffer({ resolveWithObject: true });
-  const [card, placeholder] = await Promise.all([cardCopyOf(full), placeholderOf(full)]);
+  const pixels = await pixelsOf(shrunk(sharp(full), cardBox(CARD_STEPS[0].width)));
+  const small = sharp(pixels.data, { raw: pixels.info });
+  const [card, placeholder] = await Promise.all([cardCopyOf(small), placeholderOf(small)]);
   return { full, card, placeholder, width: info.width, height: info.height };
 }
 

@@ -6,7 +6,8 @@ import * as z from 'zod';
 import { letteringSchema } from '@contract/lettering';
 import { MEDIA_LIMITS, OVER_EVERY_LIMIT, mediaSchema } from '@contract/media';
 import type { Routes } from '../http/api';
-import { invalid, notFound } from '../http/failure';
+import { notFound } from '../http/failure';
+import { blameSender, uploadedFile } from '../http/upload';
 import { isMediaUrl, mediaUrl } from './addresses';
 import { isKept, storedName, withScratchFile } from './files';
 import { createFlyerPress, letteredFlyer } from './letteredFlyers';
@@ -24,20 +25,10 @@ const FILE_HEADERS = {
   'cross-origin-resource-policy': 'cross-origin',
 };
 
-/** A fault of the disk is the server's. Any other means that the form arrived broken. */
-function blameSender(error: Error): never {
-  throw 'syscall' in error
-    ? error
-    : invalid({ file: 'The upload was cut off or is not a valid multipart form' });
-}
-
 async function receiveFile(request: FastifyRequest, path: string) {
   if (Number(request.headers['content-length']) > LARGEST_FILE + FORM_OVERHEAD)
     throw tooLarge(OVER_EVERY_LIMIT);
-  const limits = { fileSize: LARGEST_FILE };
-  const part = request.isMultipart() ? await request.file({ limits }).catch(blameSender) : undefined;
-  if (part?.fieldname !== 'file')
-    throw invalid({ file: 'Send the file in a multipart form, as the field "file"' });
+  const part = await uploadedFile(request, LARGEST_FILE);
   await pipeline(part.file, createWriteStream(path)).catch(blameSender);
   if (part.file.truncated) throw tooLarge(OVER_EVERY_LIMIT);
 }

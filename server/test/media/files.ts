@@ -6,7 +6,7 @@ export const POSITION = '+36.1659-086.7844/';
 
 /** Stored on its side, as a phone does it: upright, its red half is at the top. */
 export function sidewaysPhoto() {
-  const plain = (width, background) => ({
+  const plain = (width: number, background: string) => ({
     create: { width, height: 3000, channels: 3 as const, background },
   });
   return sharp(plain(4000, 'blue'))
@@ -21,7 +21,7 @@ export function sidewaysPhoto() {
 }
 
 /** The hardest picture to compress. */
-export function noise(width, height) {
+export function noise(width: number, height: number) {
   const pixels = createCipheriv('aes-128-ctr', Buffer.alloc(16), Buffer.alloc(16)).update(
     Buffer.alloc(width * height * 3),
   );
@@ -29,7 +29,7 @@ export function noise(width, height) {
 }
 
 /** A portrait clip tagged with a position. Its frames are blank, since the server copies them without decoding. */
-export async function clip(seconds, format = new Mp4OutputFormat()) {
+export async function clip(seconds: number, format = new Mp4OutputFormat()) {
   const output = new Output({ format, target: new BufferTarget() });
   const frames = new EncodedVideoPacketSource('vp8');
   output.addVideoTrack(frames, { rotation: 90 });

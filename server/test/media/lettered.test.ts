@@ -18,7 +18,7 @@ test('a flyer is made from a title, drawn when first seen, and follows a new tit
   expect((await band.post('/media/lettered', { title: 'A' })).body.error.fields.title).toMatch(/at least 3/);
 
   const widthOf = async (url) => (await sharp((await clientOf(server).get(url)).bytes).metadata()).width;
-  expect(await Promise.all([flyer.url, flyer.cardUrl, flyer.url].map(widthOf))).toEqual([1080, 480, 1080]);
+  expect(await Promise.all([flyer.url, flyer.cardUrl, flyer.url].map(widthOf))).toEqual([1080, 360, 1080]);
 
   const show = await band.postShow({ title: 'Open Mic', flyerUrl: flyer.url });
   const retitled = bodyOf(await band.patch(`/shows/${show.id}`, { title: 'Closed Mic' }));

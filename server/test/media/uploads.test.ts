@@ -55,7 +55,7 @@ test('images of each kind are taken, and a card stays small however busy the pic
     expect((await upload(await noise(40, 50).toColourspace(colours).jpeg().toBuffer())).status).toBe(201);
   }
   const { cardUrl } = bodyOf(await upload(await noise(480, 720).png().toBuffer()));
-  expect((await download(cardUrl)).length).toBeLessThanOrEqual(24_000);
+  expect((await download(cardUrl)).length).toBeLessThanOrEqual(13_000);
   expect((await upload(paddedTo(solidPng(), 10 * MB))).status).toBe(201);
 });
 
