@@ -3,6 +3,9 @@ import { useState } from 'react';
 import { usePalette, useSchemeName } from '@/design-system';
 import type { DayOrClockInputProps } from './DayOrClockInput';
 
+// The fonts that react-native-web gives to text.
+const SYSTEM_FONT = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+
 export function DayOrClockInput({ mode, label, value, onChange, onClear }: DayOrClockInputProps) {
   // While it is being typed, a date is empty or in the year 2.
   const [typed, setTyped] = useState<string>();
@@ -19,8 +22,12 @@ export function DayOrClockInput({ mode, label, value, onChange, onClear }: DayOr
         else if (target.value === '') onClear?.();
       }}
       onBlur={() => setTyped(undefined)}
-      className="min-h-[52px] w-0 flex-1 border-0 bg-transparent p-0 font-sans text-[16px] outline-none"
-      style={{ color: usePalette()[value ? 'ink' : 'muted'], colorScheme: useSchemeName() }}
+      className="min-h-[52px] w-0 flex-1 border-0 bg-transparent p-0 text-[16px] outline-none"
+      style={{
+        fontFamily: SYSTEM_FONT,
+        color: usePalette()[value ? 'ink' : 'muted'],
+        colorScheme: useSchemeName(),
+      }}
     />
   );
 }

@@ -3,7 +3,7 @@ import { placeSchema } from '@contract/places';
 import { DEFAULT_START, wallTimeOnNight } from '@contract/nights';
 import { repeatChoicesSchema } from '@contract/repeatChoices';
 import { type Show, showSchema } from '@contract/shows';
-import { clockOf, type Day, DAY_MS, dayOf, endAfterStart, wallTimeToMs } from '@contract/time';
+import { clockOf, type Day, DAY_MS, dayOf, endAfterStart } from '@contract/time';
 import * as z from 'zod';
 
 const optionalText = z.string().nullable();
@@ -32,8 +32,8 @@ export const entriesSchema = showSchema
     start: optionalText,
     end: optionalText,
     doors: optionalText,
-    /** Whole days that a festival lasts beyond its end's time of day. */
-    extraDays: z.number(),
+    /** How many days after its start a festival ends. It is 0 for a show of under 24 hours. */
+    daysToEnd: z.number(),
     /** Where a show with no stated time sorts. It may stay without one while it keeps its date. */
     assumedStart: optionalText,
     repeat: repeatChoicesSchema.nullable(),
@@ -64,7 +64,7 @@ export function newEntries(me: Me, night?: Day): Entries {
     start,
     end: null,
     doors: null,
-    extraDays: 0,
+    daysToEnd: 0,
     assumedStart: null,
     repeat: null,
     skipNights: [],
@@ -79,11 +79,9 @@ export function newEntries(me: Me, night?: Day): Entries {
   };
 }
 
-function extraDaysOf({ startsAtLocal, endsAtLocal }: Show): number {
-  if (!endsAtLocal) return 0;
-  return (
-    (wallTimeToMs(endsAtLocal) - wallTimeToMs(endAfterStart(startsAtLocal, clockOf(endsAtLocal)))) / DAY_MS
-  );
+function daysToEndOf({ startsAtLocal: start, endsAtLocal: end }: Show): number {
+  if (!end || end === endAfterStart(start, clockOf(end))) return 0;
+  return (Date.parse(dayOf(end)) - Date.parse(dayOf(start))) / DAY_MS;
 }
 
 // Parsing leaves out the fields of a show that the form does not hold.
@@ -96,7 +94,7 @@ export const entriesOf = (show: Show): Entries =>
     start: show.timeTba ? null : clockOf(show.startsAtLocal),
     end: show.endsAtLocal && clockOf(show.endsAtLocal),
     doors: show.doorsAtLocal && clockOf(show.doorsAtLocal),
-    extraDays: extraDaysOf(show),
+    daysToEnd: daysToEndOf(show),
     assumedStart: show.timeTba ? show.startsAtLocal : null,
     repeat: null,
     skipNights: [],

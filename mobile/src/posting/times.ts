@@ -5,10 +5,9 @@ import {
   type Clock,
   clockOf,
   type Day,
-  DAY_MS,
   dayOf,
   endAfterStart,
-  shiftWallTime,
+  shiftDay,
   type WallTime,
   wallTimeOf,
   weekdayOf,
@@ -32,12 +31,14 @@ const doorsFor = (start: WallTime, doors: Clock) =>
   doors <= clockOf(start) ? wallTimeOf(dayOf(start), doors) : wallTimeOnNight(nightOf(start), doors);
 
 export function timesOf(entries: Entries): Times | undefined {
-  const { end, doors, extraDays } = entries;
+  const { end, doors, daysToEnd } = entries;
   const startsAt = startOf(entries);
   if (!startsAt) return undefined;
   return {
     startsAt,
-    endsAt: end && shiftWallTime(endAfterStart(startsAt, end), extraDays * DAY_MS),
+    endsAt:
+      end &&
+      (daysToEnd ? wallTimeOf(shiftDay(dayOf(startsAt), daysToEnd), end) : endAfterStart(startsAt, end)),
     doorsAt: doors && doorsFor(startsAt, doors),
   };
 }

@@ -17,7 +17,14 @@ const draftSchema = z.object({
 });
 export type Draft = z.infer<typeof draftSchema>;
 
-const storedSchema = z.object({ drafts: z.array(draftSchema) });
+/** A browser forgets a picked file when the page is loaded again, so one that was not yet uploaded is gone. */
+function withoutLostFiles({ entries, ...draft }: Draft): Draft {
+  const isLost = (file: { url: string } | null) => file?.url.startsWith('blob:');
+  const flyer = isLost(entries.flyer) ? null : entries.flyer;
+  return { ...draft, entries: { ...entries, flyer, media: entries.media.filter((file) => !isLost(file)) } };
+}
+
+const storedSchema = z.object({ drafts: z.array(draftSchema.transform(withoutLostFiles)) });
 
 interface DraftState {
   /** The latest first. There may be several, so that starting one post never costs another. */

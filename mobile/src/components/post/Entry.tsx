@@ -1,7 +1,7 @@
-import { createContext, type ReactNode, use } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { type ComponentProps, createContext, type ReactNode, use } from 'react';
+import { type ControllerRenderProps, useController, useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { FormTextField, type FormTextFieldProps } from '@/design-system';
+import { TextField } from '@/design-system';
 import { type Entries, entriesSchema } from '@/posting/entries';
 
 export const ScrollToField = createContext<(field: View) => void>(() => undefined);
@@ -22,27 +22,47 @@ export function useChangeEntries() {
   };
 }
 
-interface Props {
-  name: keyof Entries;
+interface Props<Name extends keyof Entries> {
+  name: Name;
   className?: string;
-  children: (error: string | undefined) => ReactNode;
+  children: (error: string | undefined, field: ControllerRenderProps<Entries, Name>) => ReactNode;
 }
 
-/** A field that takes no typing. Where a text field with the first error gets the focus, this is scrolled to. */
-export function Entry({ name, className, children }: Props) {
+/** The first field with an error is scrolled to the top. Focus alone could leave its message under the footer. */
+export function Entry<Name extends keyof Entries>({ name, className, children }: Props<Name>) {
   const scrollTo = use(ScrollToField);
-  const { field, fieldState } = useController<Entries>({ name });
+  const { field, fieldState } = useController<Entries, Name>({ name });
   return (
     <View
       collapsable={false}
       className={className}
       ref={(view) => void (view && field.ref({ focus: () => scrollTo(view) }))}
     >
-      {children(fieldState.error?.message)}
+      {children(fieldState.error?.message, field)}
     </View>
   );
 }
 
-export function TextEntry(props: Omit<FormTextFieldProps<Entries, Entries>, 'control'>) {
-  return <FormTextField control={useFormContext<Entries>().control} {...props} />;
+type TextName = { [Name in keyof Entries]: Entries[Name] extends string ? Name : never }[keyof Entries];
+
+export function TextEntry({
+  name,
+  onChangeText,
+  ...input
+}: ComponentProps<typeof TextField> & { name: TextName }) {
+  return (
+    <Entry name={name}>
+      {(error, { value, onChange }) => (
+        <TextField
+          {...input}
+          value={value}
+          error={error}
+          onChangeText={(text) => {
+            onChange(text);
+            onChangeText?.(text);
+          }}
+        />
+      )}
+    </Entry>
+  );
 }

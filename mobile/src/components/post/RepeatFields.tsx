@@ -2,11 +2,11 @@ import { nightOf } from '@contract/nights';
 import { patternsFrom, type RepeatChoices } from '@contract/repeatChoices';
 import { type Day, shiftDay, weekdayOf } from '@contract/time';
 import { View } from 'react-native';
+import { sayWeekday } from '@/components/calendar/monthLayout';
 import { DateField } from '@/components/fields/dateFields';
 import { ChoiceGroup, FieldFrame, Pill, SwitchRow, TextField } from '@/design-system';
 import { toggled } from '@/posting/entries';
 import { timesOf } from '@/posting/times';
-import { READER_LOCALE } from '@/utils/readerWords';
 import { ComingDates } from './ComingDates';
 import { Entry, useChangeEntries, useEntries } from './Entry';
 
@@ -17,8 +17,6 @@ const ENDINGS = [
   { value: 'afterCount', label: 'After a count' },
 ] as const;
 
-const weekdayNames = new Intl.DateTimeFormat(READER_LOCALE, { weekday: 'short', timeZone: 'UTC' });
-
 interface Props {
   night: Day;
   choices: RepeatChoices;
@@ -27,14 +25,14 @@ interface Props {
 
 function FurtherNights({ night, choices: { weekdays }, onChange }: Props) {
   return (
-    <FieldFrame label={`On ${weekdayNames.format(Date.parse(night))}, and also on`}>
+    <FieldFrame label={`On ${sayWeekday(night)}, and also on`}>
       <View className="flex-row flex-wrap gap-2">
         {[1, 2, 3, 4, 5, 6]
           .map((ahead) => shiftDay(night, ahead))
           .map((day) => (
             <Pill
               key={day}
-              label={weekdayNames.format(Date.parse(day))}
+              label={sayWeekday(day)}
               isSelected={weekdays.includes(weekdayOf(day))}
               onPress={() => onChange({ weekdays: toggled(weekdays, weekdayOf(day)) })}
             />

@@ -77,7 +77,7 @@ export function WhenFields() {
               error={error}
               hint={endsAt && dayOf(endsAt) !== day ? `On ${sayDay(dayOf(endsAt))}` : undefined}
               onChange={(clock) => change({ end: clock })}
-              onClear={() => change({ end: null, extraDays: 0 })}
+              onClear={() => change({ end: null, daysToEnd: 0 })}
             />
           )}
         </Entry>

@@ -23,7 +23,7 @@ export function WhereFields() {
     change({
       venueName: venue.displayName,
       venueId: venue.id,
-      place: venue.place ? { ...venue.place, venueId: venue.id } : place?.venueId ? null : place,
+      place: venue.place ?? (place?.venueId || place?.placeId === me.placeId ? null : place),
     });
   }
 
