@@ -73,31 +73,37 @@ function readingsOf(typed: TypedWord[]): Reading[] {
   return [...readingsFrom(typed, 0), ...(afterName > 0 ? readingsFrom(typed, afterName) : [])];
 }
 
-/** Nothing, if a typed word says that this is not the place. Postcodes and flat numbers say nothing. */
-function scoreOf(place: Place, typed: TypedWord[], reading: Reading, { near, ending }: AddressSearch) {
-  const key = ` ${keyOf(`${place.label} ${place.town}`)}`;
-  const town = ending?.towns.find((candidate) => liesIn(candidate, place));
-  const streetAt = typed.findIndex(({ word }, index) => index >= reading.start && !hasDigit(word));
-  const unsaid = typed.slice(reading.start, town && ending?.firstWord).filter(({ word }, index) => {
-    const isLast = reading.start + index === typed.length - 1;
-    return !(isLast ? beginningsOf(word) : [shortForm(word)]).some((form) => key.includes(` ${form}`));
-  });
-  const isAside = (extra: TypedWord) =>
-    streetAt >= 0 && typed.indexOf(extra) > streetAt && (hasDigit(extra.word) || UNIT_WORDS.has(extra.word));
-  if (!unsaid.every(isAside)) return undefined;
-  if (!key.includes(` ${keyOf(reading.number)}`)) return undefined;
+/** Scores a place, or gives nothing if a typed word says that it is not the one. */
+function scorerOf(typed: TypedWord[], { start, number, words }: Reading, { near, ending }: AddressSearch) {
+  const streetAt = typed.findIndex(({ word }, index) => index >= start && !hasDigit(word));
+  const wanted = typed.map(({ word }, index) => ({
+    forms: (index === typed.length - 1 ? beginningsOf(word) : [shortForm(word)]).map((form) => ` ${form}`),
+    // A postcode or a flat number, which no label holds.
+    isAside: streetAt >= 0 && index > streetAt && (hasDigit(word) || UNIT_WORDS.has(word)),
+  }));
+  const [numberKey, wordsKey, prefixes] = [` ${keyOf(number)}`, keyOfWords(words), keyPrefixes(words)];
 
-  const kind = place.kind === 'town' || place.kind === 'typed' ? 'street' : place.kind;
-  return (
-    POINTS[place.venueId ? 'account' : kind] +
-    (reading.number && kind !== 'address' ? POINTS.number : 0) +
-    (place.name && keyOfWords(reading.words).startsWith(keyOf(place.name)) ? WHOLE_NAME_POINTS : 0) +
-    (keyPrefixes(reading.words).some((prefix) => key.startsWith(prefix, 1)) ? POINTS.nameStart : 0) +
-    (town ? POINTS.town : 0) +
-    nearnessPoints(place, town ?? near) -
-    unsaid.length -
-    key.length / 1000
-  );
+  return (place: Place) => {
+    const key = ` ${keyOf(place.label.endsWith(place.town) ? place.label : `${place.label} ${place.town}`)}`;
+    if (!key.includes(numberKey)) return undefined;
+    const isInTown = ending?.towns.some((town) => liesIn(town, place));
+    const missing = wanted
+      .slice(start, isInTown ? ending?.firstWord : undefined)
+      .filter(({ forms }) => !forms.some((form) => key.includes(form)));
+    if (!missing.every(({ isAside }) => isAside)) return undefined;
+
+    const kind = place.kind === 'town' || place.kind === 'typed' ? 'street' : place.kind;
+    return (
+      POINTS[place.venueId ? 'account' : kind] +
+      (number && kind !== 'address' ? POINTS.number : 0) +
+      (place.name && wordsKey.startsWith(keyOf(place.name)) ? WHOLE_NAME_POINTS : 0) +
+      (prefixes.some((prefix) => key.startsWith(prefix, 1)) ? POINTS.nameStart : 0) +
+      (isInTown ? POINTS.town : 0) +
+      nearnessPoints(place, near) -
+      missing.length -
+      key.length / 1000
+    );
+  };
 }
 
 const isSamePlace = (a: Place, b: Place) =>
@@ -119,8 +125,9 @@ export async function searchAddresses(scope: Scope, search: AddressSearch): Prom
       searchSites(scope.db, words, number, points),
       searchSites(bundled, words, number, points),
     ]);
+    const scoreOf = scorerOf(typed, reading, search);
     for (const place of found.flat()) {
-      const score = scoreOf(place, typed, reading, search);
+      const score = scoreOf(place);
       if (score !== undefined) ranked.push({ place, score });
     }
   }

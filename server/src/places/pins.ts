@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import { haversineKm } from '@contract/geo';
 import { TOWN_REACH_KM } from '@contract/places';
 import type { NewPin, Place } from '@contract/places';
@@ -10,6 +11,7 @@ import { townAt } from './towns/locate';
 import type { Towns } from './towns/queries';
 import { readTownEnding } from './typedText';
 import { townCentre } from './unstoredPlaces';
+import { loadVenuePlaces } from './venueAccounts';
 
 const MOST_FOUND = 30;
 
@@ -41,14 +43,18 @@ export async function createPin({ db, now, gazetteer }: Work, ownerId: string, p
   return place;
 }
 
-export async function findPin({ db }: Scope, id: string, ownerId: string): Promise<Place | undefined> {
-  const row = await db
+/** A pin is its maker's alone, unless it is the address of their venue and they have called that public. */
+export async function findPin(scope: Scope, id: string, userId: string): Promise<Place | undefined> {
+  const row = await scope.db
     .selectFrom('pins')
-    .select('place')
-    .where('id', '=', id)
-    .where('ownerId', '=', ownerId)
+    .innerJoin('users', 'users.id', 'ownerId')
+    .select(['pins.place', 'ownerId', 'users.placeId'])
+    .where('pins.id', '=', id)
     .executeTakeFirst();
-  return row && placeOfPin(row);
+  if (!row) return undefined;
+  const place = placeOfPin(row);
+  if (row.ownerId === userId) return place;
+  return row.placeId === place.placeId ? (await loadVenuePlaces(scope, [row.ownerId]))[0] : undefined;
 }
 
 // A key holds only letters, digits and spaces, so it needs no escaping in a pattern.
@@ -67,7 +73,7 @@ const pinsHolding = prepared((db, bind: Bind<{ ownerId: string; prefix: string }
       bind(({ prefix }) => `% ${prefix}%`),
     )
     .orderBy('createdAt', 'desc')
-    .limit(MOST_FOUND),
+    .limit(sql.lit(MOST_FOUND)),
 );
 
 /** The user's own pins that hold the first of the words, newest first. */

@@ -13,15 +13,8 @@ export async function loadVenuePlaces(scope: Scope, userIds: string[]): Promise<
   return [...users.values()].flatMap((user) => {
     const place = user.hidden ? null : publicPlaceOf(user);
     if (!place) return [];
-    const { id: venueId, displayName: name } = user;
-    return {
-      ...place,
-      placeId: `venue:${venueId}`,
-      kind: 'venue',
-      label: joinAddress(name, place.address),
-      name,
-      venueId,
-    };
+    const name = user.displayName;
+    return { ...place, kind: 'venue', label: joinAddress(name, place.address), name };
   });
 }
 

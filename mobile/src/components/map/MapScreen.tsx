@@ -1,10 +1,10 @@
 import { type Coordinates, haversineKm } from '@contract/geo';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { usePins } from '@/api/mapQueries';
 import { fetchTownAt } from '@/api/placeCalls';
-import { Button, GUTTER, RoundButton, showFailure, useBottomClearance } from '@/design-system';
+import { Button, GUTTER, RoundButton, showFailure, useBottomClearance, usePageWidth } from '@/design-system';
 import { useFeedFilters } from '@/hooks/useFeedFilters';
 import { MapSurface } from '@/platform/map/MapSurface';
 import { kmAtZoom, MAX_ZOOM } from '@/platform/map/surface';
@@ -28,7 +28,7 @@ export function MapScreen() {
     pins,
     !isPending && !isPlaceholderData,
   );
-  const [width, setWidth] = useState(useWindowDimensions().width);
+  const width = usePageWidth();
   const clearance = useBottomClearance();
 
   const [selected, select] = useState<Coordinates[]>([]);
@@ -57,10 +57,7 @@ export function MapScreen() {
   const hasStrayed = !isPlaceholderData && haversineKm(filters, view) > view.km * STRAYED_SHARE_OF_VIEW;
 
   return (
-    <View
-      className="flex-1 justify-between bg-page"
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-    >
+    <View className="flex-1 justify-between bg-page">
       <MapSurface
         label="Map of shows"
         focus={focus}

@@ -6,7 +6,7 @@ import { FlatList, useWindowDimensions, View } from 'react-native';
 import { describeFailure } from '@/api/failures';
 import { useShowsAt } from '@/api/mapQueries';
 import { ShowRow } from '@/components/feed/ShowRow';
-import { Callout, FLOATING_PANEL, joinClasses, RoundButton, Skeleton, Text } from '@/design-system';
+import { Button, Callout, FLOATING_PANEL, joinClasses, RoundButton, Skeleton, Text } from '@/design-system';
 import { sayDistance } from '@/utils/readerWords';
 
 interface Props {
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function PinCard({ places, count, filters, onClose }: Props) {
-  const { data, error, refetch, fetchNextPage, isFetching } = useShowsAt(places, filters);
+  const { data, error, refetch, fetchNextPage, hasNextPage, isFetching } = useShowsAt(places, filters);
   const shows = data?.pages.flatMap((page) => page.shows).sort(feedOrderFrom(filters));
   const [first] = shows ?? [];
   const heading = [
@@ -62,7 +62,18 @@ export function PinCard({ places, count, filters, onClose }: Props) {
         data={shows}
         renderItem={({ item }) => <ShowRow show={item} />}
         ListEmptyComponent={waiting}
-        onEndReached={() => !isFetching && void fetchNextPage()}
+        ListFooterComponent={
+          hasNextPage ? (
+            <Button
+              label="More shows"
+              variant="quiet"
+              size="compact"
+              isBusy={isFetching}
+              onPress={fetchNextPage}
+            />
+          ) : null
+        }
+        onEndReached={() => hasNextPage && !isFetching && void fetchNextPage()}
         style={{ maxHeight: Math.min(225, useWindowDimensions().height / 4) }}
       />
     </View>

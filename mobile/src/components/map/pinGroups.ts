@@ -10,7 +10,7 @@ export interface PinGroup extends Pin {
   partsAtZoom?: number;
 }
 
-const OVERLAP_POINTS = 48;
+const OVERLAP_POINTS = 42;
 // In half-widths of the view: enough for a tall screen, and for a drag to find pins waiting.
 const REACH = { across: 2, down: 3.5 };
 

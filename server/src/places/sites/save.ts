@@ -6,7 +6,7 @@ import { insertRows } from '../../db/batches';
 import type { Db } from '../../db/tables';
 import { keyOf } from '../keys';
 import type { HouseRow, SiteRow } from '../tables';
-import { liesIn, townAmong, townsAround, townText } from '../towns/locate';
+import { liesIn, townAt, townText } from '../towns/locate';
 import type { Town, Towns } from '../towns/queries';
 import { joinAddress } from '../unstoredPlaces';
 import { keyRows } from './keyIndex';
@@ -37,14 +37,9 @@ const squareOf = ({ lat, lng }: Coordinates, squares: number) =>
 
 /** Turns entries into rows. An id follows from the entry alone, so a second import finds its rows there. */
 export function siteBatcher(towns: Towns): (entries: AddressEntry[]) => SiteBatch {
-  const neighbours = new LRUCache<string, Town[], Coordinates>({
-    max: 500,
-    memoMethod: (_square, _stale, { context: point }) => townsAround(towns, point),
-  });
-
   function describeSite({ name, street, city, lat, lng }: AddressEntry, square: string): SiteRow {
-    const around = neighbours.memo(squareOf({ lat, lng }, 10), { context: { lat, lng } });
-    const located = townAmong(around, { lat, lng });
+    const around = towns.around({ lat, lng });
+    const located = townAt(towns, { lat, lng });
     const isCity = (near: Town) =>
       near.name.toLowerCase() === city.toLowerCase() && liesIn(near, { lat, lng });
     const town = city ? ([located, ...around].find(isCity) ?? { ...located, name: city }) : located;

@@ -1,33 +1,28 @@
 import 'leaflet/dist/leaflet.css';
-import type { Area } from '@contract/geo';
-import { circle, type Map as LeafletMap } from 'leaflet';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { Pressable, View } from 'react-native';
 import { useMapTowns } from '@/api/placeQueries';
 import { PRESSED, Text, usePalette } from '@/design-system';
 import type { MapSurfaceProps } from '../surface';
 import { Anchored } from './Anchored';
+import { RangeRings } from './RangeRings';
 import { ScaleBar } from './ScaleBar';
 import { TownLabels } from './TownLabels';
 import { useBackdrop } from './useBackdrop';
 import { type Sight, useLeaflet } from './useLeaflet';
 
-function Ring({ map, lat, lng, km }: Area & { map: LeafletMap }) {
-  const { outline } = usePalette();
-  useEffect(() => {
-    const style = { color: outline, weight: 1.5, dashArray: '2 7', fill: false, interactive: false };
-    const ring = circle([lat, lng], { radius: km * 1000, ...style }).addTo(map);
-    return () => void ring.remove();
-  }, [map, lat, lng, km, outline]);
-  return null;
-}
-
-function Layers({ map, surroundings, marks = [], ring }: Sight & Pick<MapSurfaceProps, 'marks' | 'ring'>) {
+function Layers({
+  map,
+  kmAPoint,
+  surroundings,
+  marks = [],
+  ring,
+}: Sight & Pick<MapSurfaceProps, 'marks' | 'ring'>) {
   const { data: towns } = useMapTowns(surroundings);
   useBackdrop(map, usePalette(), towns);
   return (
     <>
-      {ring && <Ring map={map} {...ring} />}
+      {ring && <RangeRings map={map} area={ring} kmAPoint={kmAPoint} />}
       {towns && <TownLabels map={map} towns={towns} marks={marks} />}
       {marks.map(({ id, lat, lng, face, label, onPress }) => (
         <Anchored key={id} map={map} lat={lat} lng={lng} isInteractive={Boolean(onPress)}>
@@ -70,7 +65,7 @@ export function OutlineMap(props: MapSurfaceProps) {
         className="pointer-events-none absolute inset-x-4 flex-row items-end justify-between"
         style={{ bottom: covered + 8 }}
       >
-        {sight && <ScaleBar kmAPoint={(2 * sight.view.km) / sight.map.getSize().x} />}
+        {sight && <ScaleBar kmAPoint={sight.kmAPoint} />}
         <Text variant="caption" style={{ fontSize: 10 }}>
           Natural Earth · GeoNames
         </Text>

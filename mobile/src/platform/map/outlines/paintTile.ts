@@ -81,8 +81,10 @@ export function paintTile(canvas: HTMLCanvasElement, tile: Coords, palette: Pale
   pen.fill(lakes, 'evenodd');
 
   pen.globalCompositeOperation = 'source-atop';
-  pen.globalAlpha = 0.5;
+  pen.globalAlpha = 0.8;
   paintTowns(pen, tile, towns, palette.mapRoad);
+  // Where many towns overlap, this wash keeps their names readable.
+  Object.assign(pen, { fillStyle: palette.mapLand, globalAlpha: 0.55 }).fillRect(0, 0, TILE_SIZE, TILE_SIZE);
   const grid = new Path2D();
   for (let step = 0.5; step < TILE_SIZE; step += GRID_STEP)
     grid.addPath(new Path2D(`M${step} 0V${TILE_SIZE}M0 ${step}H${TILE_SIZE}`));

@@ -7,6 +7,7 @@ import { kmAtZoom, type MapSurfaceProps, MAX_ZOOM, zoomOf } from '../surface';
 export interface Sight {
   map: LeafletMap;
   view: Area;
+  kmAPoint: number;
   /** What is in view and a little more, in round figures so that a small move asks for the same towns. */
   surroundings: Bounds;
 }
@@ -20,6 +21,7 @@ function sightOf(map: LeafletMap): Sight {
   return {
     map,
     view: { lat, lng, km: kmAtZoom(map.getZoom(), lat, map.getSize().x) },
+    kmAPoint: kmAtZoom(map.getZoom(), lat, 2),
     surroundings: {
       south: below(seen.getSouth(), 90),
       west: below(seen.getWest(), 180),
@@ -39,6 +41,13 @@ const OPTIONS = {
   maxZoom: MAX_ZOOM,
   fadeAnimation: false,
 };
+
+/** A pin moves with the map, so a mouse drag that began on one also ends on it, which the browser calls a click. */
+function ignoreClicksThatEndDrags(map: LeafletMap) {
+  const swallow = (event: Event) => event.stopPropagation();
+  map.on('dragstart', () => map.getContainer().addEventListener('click', swallow, true));
+  map.on('dragend', () => setTimeout(() => map.getContainer().removeEventListener('click', swallow, true)));
+}
 
 /** A Leaflet map in the element, and what it shows. Nothing until the element has a size. */
 export function useLeaflet(
@@ -67,6 +76,7 @@ export function useLeaflet(
       if (map) return void map.invalidateSize();
       const made = (map = new LeafletMap(container, { ...OPTIONS, keyboard: !isStill }));
       made.on('moveend', () => reportMove(made)).on('click', () => reportPress());
+      ignoreClicksThatEndDrags(made);
       goToFocus(made);
     });
     sizes.observe(container);

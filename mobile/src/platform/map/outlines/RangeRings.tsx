@@ -1,0 +1,51 @@
+import type { Area } from '@contract/geo';
+import { circle, type Map as LeafletMap } from 'leaflet';
+import { useEffect } from 'react';
+import { Text, usePalette } from '@/design-system';
+import { sayDistance } from '@/utils/readerWords';
+import { KM_A_DEGREE } from '../surface';
+import { Anchored } from './Anchored';
+import { roundDistance } from './roundDistance';
+
+const INNER_RADII = [110, 280];
+const EDGE = { weight: 1.5, dashArray: '2 7' };
+const INNER = { weight: 1, opacity: 0.35 };
+
+function Ring({
+  map,
+  lat,
+  lng,
+  km,
+  label,
+  isEdge,
+}: Area & { map: LeafletMap; label: string; isEdge?: boolean }) {
+  const { outline } = usePalette();
+  useEffect(() => {
+    const style = { color: outline, fill: false, interactive: false, ...(isEdge ? EDGE : INNER) };
+    const ring = circle([lat, lng], { radius: km * 1000, ...style }).addTo(map);
+    return () => void ring.remove();
+  }, [map, lat, lng, km, outline, isEdge]);
+  return (
+    <Anchored map={map} lat={lat + km / KM_A_DEGREE} lng={lng}>
+      <Text aria-hidden variant="caption" className="relative top-2.5" style={{ fontSize: 10 }}>
+        {label}
+      </Text>
+    </Anchored>
+  );
+}
+
+/** The edge of the search, and round distances inside it, which give a map without streets its sense of scale. */
+export function RangeRings({ map, area, kmAPoint }: { map: LeafletMap; area: Area; kmAPoint: number }) {
+  const centre = { map, lat: area.lat, lng: area.lng };
+  const inner = INNER_RADII.map((radius) => roundDistance(radius * kmAPoint)).filter(
+    ({ km }) => km < area.km * 0.7,
+  );
+  return (
+    <>
+      <Ring {...centre} km={area.km} label={sayDistance(area.km)} isEdge />
+      {inner.map((ring) => (
+        <Ring key={ring.label} {...centre} {...ring} />
+      ))}
+    </>
+  );
+}
