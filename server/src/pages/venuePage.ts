@@ -7,7 +7,7 @@ import { html } from './markup';
 import type { Markup } from './markup';
 import type { PublicShow, PublicVenue } from './publicShows';
 
-export interface Programme {
+interface Programme {
   venue: PublicVenue;
   shows: PublicShow[];
   /** The number of the next page, if more shows follow. */

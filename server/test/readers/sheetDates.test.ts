@@ -73,10 +73,7 @@ describe('dates', () => {
 
   test('a date that is missing, impossible or on another weekday is named', async () => {
     const entries = await entriesOf(
-      dated('Fri Mar 5', 'Sat Mar 6', 'Sun Mar 7', 'Mon Mar 12', '2027-02-30', 'TBD', '').replaceAll(
-        'Tide',
-        'Tide\tx',
-      ),
+      dated('Fri Mar 5', 'Sat Mar 6', 'Sun Mar 7', 'Mon Mar 12', '2027-02-30', 'TBD', ''),
     );
     expect(entries.slice(3).map(({ problem }) => problem)).toEqual([
       expect.stringMatching(/^The weekday does not fit “Mon Mar 12”, which is Friday,? 12 March 2027$/),
@@ -139,6 +136,14 @@ describe('times', () => {
       { start: '2027-03-12T20:00', zone: undefined, timeAssumed: false },
       { start: '2027-03-12T21:00' },
       { start: '2027-03-13T01:00', zone: 'UTC' },
+    ]);
+  });
+
+  test('midnight to midnight is a whole day, but midnight in UTC is an instant', async () => {
+    const allDay = sheet('Date,Start,End', '2027-03-12,12:00:00 AM,12:00:00 AM');
+    expect(await entriesOf(allDay)).toMatchObject([{ timeTba: true }]);
+    expect(await entriesOf(dated('2027-03-13T00:00:00Z'))).toMatchObject([
+      { start: '2027-03-13T00:00', zone: 'UTC' },
     ]);
   });
 

@@ -93,6 +93,13 @@ describe('columns', () => {
     ]);
   });
 
+  test('a band named by a number is no time, and a yes is no price', async () => {
+    const file = sheet('Date,Band,Cover band?,Time', '2027-03-12,404,Yes,8ish');
+    expect(await entriesOf(file)).toMatchObject([
+      { title: '404', start: '2027-03-12T20:00', timeTba: false, price: undefined },
+    ]);
+  });
+
   test('a booker’s own columns reach no show', async () => {
     const file = sheet(
       'Date booked,Date,Load in,Band,Band contact,Band fee,Notes',

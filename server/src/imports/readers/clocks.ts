@@ -79,7 +79,9 @@ function assignRoles(mentions: Mention[]): WrittenClocks {
 
 /** The times in a text that is meant to hold them: "8", "9-1", "1930", "Doors 7 / Show 8". */
 export function clocksInCell(cell: string): WrittenClocks {
-  return assignRoles(mentionsIn(cell.replace(/(?<![\d:.])(\d\d?)([0-5]\d)(?!\d)/g, '$1:$2')));
+  return assignRoles(
+    mentionsIn(cell.replace(/ish\b/i, '').replace(/(?<![\d:.])(\d\d?)([0-5]\d)(?!\d)/g, '$1:$2')),
+  );
 }
 
 /** The times in a title, where most numbers are something else. */

@@ -7,7 +7,7 @@ import { decodeUtf8 } from './text';
 import type { Listings, ReadOptions, ReadResult } from './types';
 
 const OTHER_FORMATS: [RegExp, string][] = [
-  [/^\xd0\xcf\x11\xe0/, 'an old .xls workbook, or one with a password'],
+  [/^\xd0\xcf.\xe0/, 'an old .xls workbook, or one with a password'],
   [/^%PDF/, 'a PDF'],
   [/^(?:\x89PNG|\xff\xd8\xff|GIF8|RIFF)/, 'a picture'],
   [/^\W*<(?:!doctype|html|\?xml|head|body)/i, 'a web page'],

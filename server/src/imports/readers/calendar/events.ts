@@ -14,7 +14,7 @@ import { onClockOf, stampOf } from './stamps';
 import type { CalendarZones, Stamp } from './stamps';
 
 /** What the events of one file share. */
-export interface CalendarContext {
+interface CalendarContext {
   zones: CalendarZones;
   /** A calendar names the same few places again and again. */
   places: Map<string, ListedPlace>;

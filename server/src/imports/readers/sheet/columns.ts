@@ -30,7 +30,7 @@ const isClock = (cell: string) =>
   /^(?:doors\W*)?\d\d?(?:[:h]\d\d|h\b|(?:\.\d\d)?(?: ?[-–] ?[\d:]+)? ?[ap]\.?m\b)(?! (?!doors)\p{L}{4})/iu.test(
     cell,
   );
-const isClockOrHour = (cell: string) => isClock(cell) || /^[\d.:\s–-]+[ap]?$/.test(cell);
+const isClockOrHour = (cell: string) => isClock(cell) || /^(?!\d{3})[\d.:\s–-]+[ap]?$/.test(cell);
 
 /** Some headers mean one thing or another by what is under them: "Show", "Start", "Day", "Door", "Tickets". */
 function refined(
@@ -39,8 +39,9 @@ function refined(
 ): SheetField | undefined {
   switch (field) {
     case 'title':
-    case 'lineup':
       return mostly(column, isClockOrHour) ? 'time' : field;
+    case 'lineup':
+      return mostly(column, isClock) ? 'time' : field;
     case 'support':
       return mostly(column, isClock) ? 'ignore' : field;
     case 'time':
@@ -56,7 +57,7 @@ function refined(
     case 'ticketUrl':
       return mostly(column, isMoney) ? 'price' : field;
     case 'price':
-      return mostly(column, isLink) ? undefined : field;
+      return mostly(column, (cell) => isLink(cell) || /^(?:yes|no)$/i.test(cell)) ? undefined : field;
     case 'imageUrl':
       return column.cells.length === 0 || column.cells.some(isLink) ? field : undefined;
     default:
@@ -94,6 +95,7 @@ function fillByContent(columns: Column[], hasHeader: boolean): void {
   }
   if (hasHeader) return;
   take('ticketUrl', isLink);
+  take('price', isMoney);
   if (lacks('lineup')) take('title', (cell) => /\p{L}/u.test(cell) && !isMoney(cell));
 }
 

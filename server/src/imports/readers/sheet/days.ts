@@ -9,7 +9,7 @@ import type { WrittenDate } from './writtenDates';
 import { inferYears } from './years';
 
 /** The day on which a row falls, or why that is not known. */
-export interface RowDay {
+interface RowDay {
   midnight?: number | undefined;
   problem?: string;
   note?: string;

@@ -95,7 +95,7 @@ export function readSheets(grids: Grid[], options: ReadOptions): Listings {
       const details = rowDetails(row, title, markerReaders.get(row.layout)?.(row) ?? []);
       const unreadTime = times.timeAssumed && stated(lineOf(row, 'time'));
       if (note) details.notes.push(note);
-      if (unreadTime) details.notes.push(`${quoted(unreadTime)} is not a time of day.`);
+      if (unreadTime) details.notes.push(`${quoted(unreadTime)} was not taken as a start time.`);
       if (row.date?.isRange) details.notes.push(`It is listed on the first day of ${quoted(row.dateText)}.`);
       if (zoneName && !zone) details.notes.push(unknownZoneNote(zoneName));
       return details;

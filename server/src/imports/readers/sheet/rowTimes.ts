@@ -1,6 +1,6 @@
 import { SHOW_LIMITS } from '@contract/showInput';
 import { DAY_MS, MINUTE_MS } from '@contract/time';
-import { clocksInCell, clocksInTitle } from '../clocks';
+import { FULL_DAY, clocksInCell, clocksInTitle } from '../clocks';
 import type { WrittenClock, WrittenClocks } from '../clocks';
 import { listedTimes, midnightOf, spanOnDay, timeToBeAnnounced } from '../times';
 import type { Span } from '../times';
@@ -60,7 +60,9 @@ export class RowClocks {
       doors: doors.doors ?? doors.start ?? main.doors,
       end: this.inCell(inPlainFigures(lineOf(row, 'endTime')) || timeBeside(endDate?.rest)).start ?? main.end,
     };
-    const span = spanOnDay(midnight, clocks, title);
+    // Midnight to midnight, or to 23:59, is how a calendar program exports an all-day entry.
+    const isAllDay = clocks.start?.minutes === 0 && clocks.end && (clocks.end.minutes + 1) % FULL_DAY <= 1;
+    const span = isAllDay ? undefined : spanOnDay(midnight, clocks, title);
     if (!span) {
       const titled = spanOnDay(midnight, clocksInTitle(title), title);
       return titled ? listedTimes(titled, undefined, true) : timeToBeAnnounced(midnight);

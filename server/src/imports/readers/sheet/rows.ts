@@ -93,16 +93,20 @@ export function showRowsOf(layout: Layout): ShowRow[] {
     const dateText = inPlainFigures(lineOf(row, 'date') || lineOf(row, 'day'));
     const date = dateOf(row, dateText, heading);
     if (!date && filledCount(cells) === 1) {
-      heading = headingAfter(heading, plainLine(cells.join('')));
-      continue;
+      const text = plainLine(cells.join(''));
+      const isAct = !cells[0] && (cellOf(row, 'title') || cellOf(row, 'lineup')) !== '';
+      if (!isAct || monthNamed(text.replace(/ \d{4}$/, ''))) {
+        heading = headingAfter(heading, text);
+        continue;
+      }
     }
     const isUnbooked = beyondDate.length > 0 && !date?.rest && beyondDate.every((index) => !cells[index]);
     const isTotal = !date && /^(?:grand |sub-?)?totals?\b/i.test(cells.find(Boolean) ?? '');
     if (!isUnbooked && !isTotal) rows.push({ layout, cells, dateText, date, headingYear: heading.year });
   }
-  // Midnight on every row is how an export writes dates that have no time.
+  // Midnight on every row is how an export writes dates that have no time. But 00:00Z is 8 pm in New York.
   const dates = rows.flatMap(({ date }) => date ?? []);
-  if (dates.every(({ rest }) => !rest || /^[T ](?:0?0:00|12:00:00 AM)/.test(rest)))
+  if (dates.every(({ rest }) => !rest || /^[T ](?:0?0:00|12:00:00 AM)[^Z]*$/.test(rest)))
     for (const date of dates) date.rest = '';
   return rows;
 }
