@@ -11,7 +11,7 @@ const SIX_MONTHS_IN_DAYS = 184;
 /** The night up to which a series with no end has its dates. */
 export const fillHorizonOf = (tonight: Day): Day => shiftDay(tonight, SIX_MONTHS_IN_DAYS);
 
-export type SeriesPlan =
+type SeriesPlan =
   { rule: RepeatRule; nights: Day[]; isOpenEnded: boolean; problem?: undefined } | { problem: string };
 
 /**

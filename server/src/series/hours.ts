@@ -5,7 +5,7 @@ import type { Day, WallTime } from '@contract/time';
 import { timesIn } from '../shows/timing';
 import type { ShowTimes } from '../shows/timing';
 
-export type WallTimes = Pick<ShowTimes, 'startsAtLocal' | 'endsAtLocal' | 'doorsAtLocal'>;
+type WallTimes = Pick<ShowTimes, 'startsAtLocal' | 'endsAtLocal' | 'doorsAtLocal'>;
 
 /** A show's times apart from its date: milliseconds on the wall since the midnight before its evening. */
 export interface Hours {

@@ -7,7 +7,7 @@ import type { IconName } from '@/design-system';
 export type ActionName =
   'edit' | 'move' | 'times' | 'duplicate' | 'soldOut' | 'accept' | 'cancel' | 'delete' | 'decline' | 'untag';
 
-export interface MenuItem {
+interface MenuItem {
   name: ActionName;
   label: string;
   icon: IconName;
