@@ -27,6 +27,30 @@ test('a shared link opens its show after signing in', async ({ server, openApp, 
   await expect(page).toHaveURL(`/show/${show.id}`);
 });
 
+test('a show opens from its card before the server answers, and a slow answer hides no later change', async ({
+  server,
+  openApp,
+}) => {
+  const [band, fan] = await Promise.all([signUp(server, 'band'), signUp(server)]);
+  const show = await band.postShow();
+  const page = await openApp(fan);
+  const slow = [];
+  await page.route(
+    `**/shows/${show.id}`,
+    async (route) => slow.push({ route, response: await route.fetch() }),
+    { times: 1 },
+  );
+  await page.getByTestId('show-card').click();
+  await expect(page.getByRole('heading', { name: 'Basement Tapes' })).toBeVisible();
+
+  await expect.poll(() => slow.length).toBe(1);
+  await band.patch(`/shows/${show.id}`, { title: 'Attic Tapes' });
+  await expect(page.getByTestId('show-card')).toContainText('Attic Tapes');
+  await slow[0].route.fulfill({ response: slow[0].response });
+  await expect(page.getByText('Posted by')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Attic Tapes' })).toBeVisible();
+});
+
 test('Show Detail has the whole listing, follows edits, and leads to the venue and the band', async ({
   server,
   openApp,

@@ -24,7 +24,15 @@ function updateDetail(change: ShowChange) {
   const { id, show } = change;
   const queryKey = detailKey(id);
   const held = queryClient.getQueryData<ShowDetail | null>(queryKey);
-  if (held === undefined) return;
+  if (held === undefined) {
+    // A first load that is under way may be older than this change. Starting it over on each RSVP could starve it.
+    const readAgain = () => reload(queryKey);
+    queryClient
+      .getQueryCache()
+      .find({ queryKey, fetchStatus: 'fetching' })
+      ?.promise?.then(readAgain, () => undefined);
+    return;
+  }
   if (!show) queryClient.removeQueries({ queryKey, type: 'inactive' });
   if (held && show) {
     queryClient.setQueryData(queryKey, newerOf(held, show));

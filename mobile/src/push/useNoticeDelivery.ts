@@ -13,7 +13,7 @@ const MOST_BANNERS_AT_ONCE = 5;
 
 function showInApp({ title, body }: PushWords, target: PushTarget) {
   const action = { label: 'View', onPress: () => router.navigate(target) };
-  showToast(`${title}\n${body}`, { tone: 'info', icon: 'bell', action });
+  showToast(body.includes(title) ? body : `${title}\n${body}`, { tone: 'info', icon: 'bell', action });
 }
 
 async function announce(notices: Notice[]) {

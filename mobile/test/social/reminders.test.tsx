@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { cleanupAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { getLastNotificationResponse } from 'expo-notifications';
 import { reportFromStrangers } from '../../../server/test/moderation/steps';
 import {
@@ -176,6 +176,7 @@ test('a launch with no connection leaves the scheduled reminders alone', async (
   await expectRemindersAt(hoursBefore(show, 3));
 
   await setOnline(false);
+  await cleanupAsync();
   await AsyncStorage.setItem('offline-cache', olderCopy);
   await launchApp({ at: '/profile' });
   await screen.findByText('A fan');

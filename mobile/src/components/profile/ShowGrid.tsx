@@ -9,7 +9,7 @@ import { sayWhen } from '@/utils/readerWords';
 
 const TILE_SHAPE = 'aspect-[4/5] w-full';
 
-export interface GridLine {
+interface GridLine {
   heading?: string;
   left: Show;
   right?: Show;
