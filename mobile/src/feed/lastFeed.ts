@@ -1,6 +1,7 @@
 import type { FeedFilters } from '@contract/feed';
 import { feedOrderFrom, matchesFeed } from '@contract/feedRules';
 import { nightsOfPreset } from '@contract/nights';
+import { type ShowChange, withChanges } from '@/live/changes';
 import { type Listing, tonightAt, withWaitingMerged } from './listing';
 
 const SHOWS_KEPT = 100;
@@ -15,6 +16,11 @@ export function lastFeedOf(listing: Listing): LastFeed {
     shows: listing.shows.slice(0, SHOWS_KEPT),
   });
   return { shows: shows.slice(0, SHOWS_KEPT), window, followedIds };
+}
+
+export function amended(last: LastFeed, changes: ShowChange[]): LastFeed {
+  const staying = last.shows.filter(({ id }) => !changes.some((change) => change.id === id && !change.show));
+  return { ...last, shows: withChanges(staying, changes) };
 }
 
 /** What the phone can show for any filters until the server answers. */

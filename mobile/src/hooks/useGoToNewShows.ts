@@ -16,7 +16,7 @@ import type { FeedListHandle } from './useFeedRows';
 // After its rows change, the list corrects its own offset and ignores scrolling for 100 ms.
 const LIST_SETTLES_MS = 150;
 
-const isJustPosted = (show: Show) => Date.now() - Date.parse(show.createdAt) < MINUTE_MS;
+const isJustPosted = (show: Show) => Date.now() - Date.parse(show.createdAt) < 5 * MINUTE_MS;
 
 interface Surroundings {
   filters: FeedFilters;

@@ -4,11 +4,15 @@ import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { queryClient } from '@/api/queryClient';
 import { serverUrl } from '@/api/serverAddress';
-import { type LastFeed, lastFeedOf } from '@/feed/lastFeed';
+import { amended, type LastFeed, lastFeedOf } from '@/feed/lastFeed';
 import type { Listing } from '@/feed/listing';
+import { useLiveEvents } from '@/live';
+import { onSignOut } from '@/store/sessionStore';
 
 const LAST_FEED_KEY = ['last-feed'];
 const SETTLED_MS = 8000;
+
+onSignOut(() => Image.clearDiskCache());
 
 /** Keeps the latest feed that is not a search on the phone, and returns what is kept. */
 export function useLastFeed(current: Listing | undefined): LastFeed | undefined {
@@ -22,6 +26,12 @@ export function useLastFeed(current: Listing | undefined): LastFeed | undefined 
   useEffect(() => {
     if (listing) queryClient.setQueryData(LAST_FEED_KEY, lastFeedOf(listing));
   }, [listing]);
+  useLiveEvents({
+    onShows(changes) {
+      if (!listing)
+        queryClient.setQueryData<LastFeed>(LAST_FEED_KEY, (last) => last && amended(last, changes));
+    },
+  });
 
   // A flyer is kept once it has been on screen. The rest of the first page follow when the reader has stayed a while.
   const flyerUrls = listing?.shows
