@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { createContext, type ReactNode, type Ref, use } from 'react';
-import { ScrollView, type ScrollViewProps, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { joinClasses } from '../recipes';
 import { GUTTER, MAX_APP_WIDTH } from '../tokens';
@@ -33,12 +33,21 @@ interface Props {
   /** Pass false when the child is a list or a map. It then fills the page and sets its own gutters and clearance. */
   scrolls?: boolean;
   scrollRef?: Ref<ScrollView>;
-  refreshControl?: ScrollViewProps['refreshControl'];
   children?: ReactNode;
 }
 
 export function Page(props: Props) {
-  const { title, subtitle, hasBack, onBack = goBack, actions, footer, scrolls = true, children } = props;
+  const {
+    title,
+    subtitle,
+    hasBack,
+    onBack = goBack,
+    actions,
+    footer,
+    scrolls = true,
+    scrollRef,
+    children,
+  } = props;
   const insets = useSafeAreaInsets();
   const clearance = useBottomClearance();
   return (
@@ -63,8 +72,7 @@ export function Page(props: Props) {
       )}
       {scrolls ? (
         <ScrollView
-          ref={props.scrollRef}
-          refreshControl={props.refreshControl}
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           className="flex-1"
           contentContainerClassName="grow"

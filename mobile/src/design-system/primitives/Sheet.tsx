@@ -109,7 +109,7 @@ function OpenSheet({ onClose, title, subtitle, footer, isTall, children }: Omit<
             </View>
           </Animated.View>
         </AboveKeyboard>
-        <ToastOutlet />
+        <ToastOutlet isInSheet />
       </ThemeScope>
     </Overlay>
   );

@@ -1,8 +1,9 @@
 import { useEffect, useId } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { describeFailure } from '@/api/failures';
+import { POST_BUTTON_RISE, TAB_BAR_HEIGHT } from '../tokens';
 import { Callout, type CalloutProps } from './Callout';
 
 const SHOWN_MS = 4000;
@@ -22,7 +23,7 @@ export function showToast(message: string, options: ToastOptions = {}): void {
 export const showFailure = (error: unknown): void => showToast(describeFailure(error), { tone: 'danger' });
 
 /** The app has one outlet and each open sheet another. The newest draws the toast, so that no sheet covers it. */
-export function ToastOutlet() {
+export function ToastOutlet({ isInSheet = false }) {
   const id = useId();
   const insets = useSafeAreaInsets();
   const toast = useToasts((state) => (state.outlets.at(-1) === id ? state.toast : undefined));
@@ -44,10 +45,15 @@ export function ToastOutlet() {
     dismiss();
     action?.onPress();
   };
+  // Above the tab bar and any footer, where it covers only what can be scrolled, unless that place is taken.
+  const position =
+    isInSheet || Keyboard.isVisible()
+      ? { top: insets.top + 8 }
+      : { bottom: insets.bottom + TAB_BAR_HEIGHT + POST_BUTTON_RISE + 8 };
   return (
     <View
       className="absolute inset-x-4 items-center"
-      style={{ top: insets.top + 8, pointerEvents: action ? 'auto' : 'none' }}
+      style={{ ...position, pointerEvents: action ? 'auto' : 'none' }}
     >
       <Callout
         {...toast}
