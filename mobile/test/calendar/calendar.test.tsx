@@ -107,7 +107,6 @@ test('with large text a far-away fan gets a list, which follows the venue live a
   await waitFor(async () => expect(await AsyncStorage.getItem('offline-cache')).toContain('"soldOut":true'));
 
   await setOnline(false);
-  screen.unmount();
   await launchApp({ at: `/people/${venue.id}` });
   await turnToMonth();
   expect(await screen.findByText('Sold out')).toBeOnTheScreen();
