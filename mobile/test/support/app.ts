@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import { queryClient } from '@/api/queryClient';
@@ -19,14 +19,14 @@ export { device };
 
 const afterTest = [];
 
-function quitApp() {
-  cleanup();
+async function quitApp() {
+  await cleanupAsync();
   queryClient.clear();
   dropConnections();
 }
 
 afterEach(async () => {
-  quitApp();
+  await quitApp();
   for (const step of afterTest.splice(0)) await step();
 });
 
@@ -47,7 +47,7 @@ export async function launchApp({
   at = '/',
   origin = { mode: 'city', label: 'Nashville', ...NASHVILLE, timeZone: 'America/Chicago' },
 } = {}) {
-  quitApp();
+  await quitApp();
   if (as) {
     await startSession({ token: as.token, user: (await as.get('/me')).body });
     useOriginStore.setState({ origin });
