@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import * as z from 'zod';
 import { MAX_COUNTED } from '@contract/feed';
 import { idField } from '@contract/fields';
+import { SHOW_LIMITS } from '@contract/showInput';
 import type { ShowTab, TabQuery } from '@contract/social';
 import { DAY_MS } from '@contract/time';
 import type { Scope } from '../context';
@@ -11,8 +12,8 @@ import { SHOW_REF } from '../shows/showJson';
 import { visibleTo } from '../shows/visibility';
 import type { Looker } from '../shows/visibility';
 
-// The search for shows that are still on goes back this far. A longer run is listed by the day it began.
-const LONGEST_RUN_MS = 14 * DAY_MS;
+// No show that began before this can still be on.
+const LONGEST_RUN_MS = SHOW_LIMITS.days * DAY_MS;
 
 /** A cursor keeps the time of the first page, so that a show which ends meanwhile is listed once. */
 const tabCursor = z.object({ now: z.int(), isPast: z.boolean(), startsAt: z.int(), id: idField });
@@ -34,9 +35,7 @@ type TabList = ReturnType<typeof listsOf>[number];
 /** Upcoming shows run forwards in time from the position, and past ones backwards. */
 async function readFrom(lists: TabList[], { now, isPast, startsAt, id }: Position, wanted: number) {
   const [order, beyond] = isPast ? (['desc', '<'] as const) : (['asc', '>'] as const);
-  const isInHalf = isPast
-    ? sql<boolean>`(shows."overAt" < ${now} or listed."startsAt" < ${now - LONGEST_RUN_MS})`
-    : sql<boolean>`shows."overAt" >= ${now}`;
+  const isInHalf = isPast ? sql<boolean>`shows."overAt" < ${now}` : sql<boolean>`shows."overAt" >= ${now}`;
   const read = (list: TabList) =>
     list
       .select([...SHOW_REF, 'listed.startsAt'])
