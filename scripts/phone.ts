@@ -16,7 +16,7 @@ const server = spawn(process.execPath, ['dist/server/main.js', 'serve', ...proce
   env: { HOST: '0.0.0.0', LOG_LEVEL: 'warn', ...process.env, PUBLIC_URL: publicUrl },
   stdio: ['ignore', 'inherit', 'inherit'],
 });
-const expo = spawn('npm start', {
+const expo = spawn('npm start -- --go', {
   cwd: 'mobile',
   env: { ...process.env, PORT: undefined, EXPO_PUBLIC_API_URL: publicUrl },
   shell: true,
