@@ -16,9 +16,13 @@ import { reload } from './reload';
 const PROGRESS_POLL_MS = 400;
 const IMPORTS_KEY = ['imports'];
 const LINK_KEY = [...IMPORTS_KEY, 'link'];
+const PREVIEWS_KEY = ['import-preview'];
+
+// A preview can hold megabytes.
+queryClient.setQueryDefaults(PREVIEWS_KEY, { gcTime: MINUTE_MS });
 
 /** With the account's id in its key, a preview is loaded again when the venue sets its address. */
-const previewKey = (ownerId: string, id: string) => ['import-preview', ownerId, id];
+const previewKey = (ownerId: string, id: string) => [...PREVIEWS_KEY, ownerId, id];
 
 export const reloadImports = (): void => reload(IMPORTS_KEY);
 

@@ -38,7 +38,7 @@ export async function planInputFor(
     more?.corrections?.map(({ rowId }) => rowId),
   );
   const owner = await requireImporter(scope, record.ownerId);
-  const placed = await placeEntries(scope, owner, reading.entries);
+  const placed = await placeEntries(scope, owner, reading);
   return { owner, record, reading, placed, amendments: amendmentsOf(record, more) };
 }
 
@@ -79,11 +79,12 @@ export async function startPreview(
     mapping: await rememberedMapping(context, ownerId),
   });
   const record = newRecord(context.now(), { ownerId, name: file.name, readingId: reading.id });
+  const preview = await previewOf(context, record, reading);
   await context.write(async (work) => {
     await keepReading(work, ownerId, reading);
     await addPreview(work, record);
   });
-  return previewOf(context, record, reading);
+  return preview;
 }
 
 export async function openPreview(scope: Scope, ownerId: string, id: string): Promise<ImportPreview> {

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { v7 as newId } from 'uuid';
 import type { ImportWindow } from '@contract/imports';
+import type { Place } from '@contract/places';
 import { DAY_MS } from '@contract/time';
 import type { UserRow } from '../accounts/tables';
 import { placeOfUser } from '../accounts/users';
@@ -21,6 +22,8 @@ type Parts = Record<ImportTables['importParts']['kind'], string[]>;
 export interface Reading extends Listings {
   id: string;
   options: ReadOptions;
+  /** Filled as its places are matched, which is slow, and stored with it so that Apply uses the same matches. */
+  matches: Record<string, Place | null>;
 }
 
 export interface FreshReading extends Reading {
@@ -45,6 +48,7 @@ export async function readFile(bytes: Buffer, options: ReadOptions): Promise<Fre
   return {
     ...findings,
     id: newId(),
+    matches: {},
     options,
     entries: await parseEntries(parts),
     parts: { entries: parts, file },

@@ -1,7 +1,8 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { bodyOf } from '../support/apiClient';
 import { HERONS, MINK, NOTHING, OTTERS, startVenue } from './scene';
-import { actionsOf, calendar, event, sheet } from './steps';
+import { actionsOf, calendar, event, sheet, signUpVenue } from './steps';
 
 test('a new UID in an old slot is a new show, unless its title says otherwise', async () => {
   const { venue } = await startVenue();
@@ -92,4 +93,41 @@ test('a venue’s own published calendar changes nothing, even when it is out of
   const preview = await venue.preview(published);
   expect([actionsOf(preview), preview.missing]).toEqual([['unchanged Otters', 'unchanged Herons'], []]);
   expect(await venue.apply(preview)).toEqual(NOTHING);
+});
+
+test('however a sheet is rewritten, accepting all of it gives its shows, and a second import changes nothing', async () => {
+  const { server } = await startVenue();
+  const gig = fc
+    .tuple(
+      fc.constantFrom(12, 13, 19),
+      fc.constantFrom('19:00', '22:00'),
+      fc.constantFrom('Otters', 'Otters and Mink', 'Herons', 'Open mic'),
+    )
+    .map(([day, clock, title]) => `2027-03-${day}T${clock} ${title}`);
+  const versions = fc.array(fc.uniqueArray(gig, { minLength: 1, maxLength: 7 }), {
+    minLength: 3,
+    maxLength: 4,
+  });
+
+  const holds = async (files) => {
+    const venue = await signUpVenue(server);
+    for (const gigs of files) {
+      const file = sheet(
+        ...[...gigs, '2027-04-01T20:00 Wrens'].map((line) => line.replace('T', ',').replace(' ', ',')),
+      );
+      const { id, rows, missing } = await venue.preview(file);
+      await venue.apply(
+        { id },
+        { include: rows.map((row) => row.id), cancelMissing: missing.map(({ showId }) => showId) },
+      );
+
+      const standing = (await venue.listing()).filter((line) => !line.endsWith('(cancelled)'));
+      expect(standing.slice(0, -1).sort()).toEqual(gigs.toSorted());
+      expect(await venue.preview(file)).toMatchObject({
+        missing: [],
+        rows: rows.map(() => ({ action: 'unchanged' })),
+      });
+    }
+  };
+  await fc.assert(fc.asyncProperty(versions, holds), { seed: 11, numRuns: 15, unbiased: true });
 });

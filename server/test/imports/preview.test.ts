@@ -86,6 +86,14 @@ test('a venue knows its own address and rooms from places elsewhere', async () =
   ]);
 });
 
+test('a street given as the whole location never becomes the venue’s name', async () => {
+  const { venue } = await startVenue();
+  const at = (text) => event(text, 'Otters', '2027-03-12T20:00', `LOCATION:${text}`);
+  const { rows } = await venue.preview(calendar(at('12 Cellar Lane'), at('7 Elm Street Memphis TN')));
+
+  expect(rows.map(({ venueName }) => venueName)).toEqual(['The Cellar', 'Memphis']);
+});
+
 test('a tour is matched down to the town, each date in its own zone', async () => {
   const { server, venue } = await startVenue();
   const band = importing(await signUp(server, 'band', { displayName: 'Otters' }));

@@ -55,7 +55,7 @@ export function PreviewQuestions({ preview, ticks, onOpenColumns }: Props) {
           tone="warning"
           icon="map-pin"
           title="Where is your venue?"
-          message="Set it once, and every row without a place takes it."
+          message="Set your address once for all these rows."
           action={rows.some(({ offer }) => offer) ? SET_ADDRESS : undefined}
         />
       )}

@@ -78,13 +78,14 @@ export async function linkCalendar(context: Context, ownerId: string, url: strin
     dueAt: null,
   };
   const record = recordOfLink(context.now(), link);
+  const preview = await previewOf(context, record, reading);
   await context.write(async (work) => {
     await removeLink(work, ownerId);
     await keepReading(work, ownerId, reading);
     await work.db.insertInto('calendarLinks').values(link).execute();
     await addPreview(work, record);
   });
-  return previewOf(context, record, reading);
+  return preview;
 }
 
 /** A preview of the calendar as it was at the last good check. */

@@ -6,13 +6,14 @@ import type { UserRow } from '../../accounts/tables';
 import { placeOfUser } from '../../accounts/users';
 import type { Scope } from '../../context';
 import { batchesOf } from '../../db/batches';
-import { hasDigit, keyOf } from '../../places/keys';
+import { hasDigit, isStreetType, keyOf, placeWords } from '../../places/keys';
 import { placeMatcher } from '../../places/matchPlace';
 import { joinAddress } from '../../places/unstoredPlaces';
 import { showPlaceOf } from '../../shows/placing';
 import type { ShowPlace } from '../../shows/placing';
 import { splitLocation } from '../readers/location';
 import type { ListedPlace, ListingEntry } from '../readers/types';
+import type { Reading } from '../readings';
 import { areAlike } from './likeness';
 
 const SAME_DOOR_KM = 0.05;
@@ -53,11 +54,21 @@ function meansHome(
   return isInTown && !address && !(venue && match);
 }
 
-function spotAtHome({ venue }: ListedPlace, listed: string, home: Place, name: string): Spot {
+function spotAtHome(place: ListedPlace, listed: string, home: Place, name: string): Spot {
+  const namesStreet =
+    hasDigit(home.address) && keyOf(place.venue ?? '').includes(keyOf(home.address.replace(/,.*/, '')));
+  const venue = namesStreet ? undefined : place.venue;
   const spot = { place: showPlaceOf(home), venueName: venue ?? name, venueId: null, isOwn: true, listed };
   if (!venue || listed !== venue || areAlike(venue, name)) return spot;
   const venueName = `${name}, ${venue}`.slice(0, SHOW_LIMITS.venueName).toWellFormed();
   return { ...spot, venueName, note: `“${venue}” is taken to be a room at your address.` };
+}
+
+/** A bare street can pass for a name. Public pages give a venue's name, so it must not become one. */
+function withStreetAsAddress(place: ListedPlace): ListedPlace {
+  const { venue = '', address } = place;
+  const isStreet = !address && /^\d+\w? /.test(venue) && placeWords(venue).some(isStreetType);
+  return isStreet ? { ...place, venue: undefined, address: venue } : place;
 }
 
 function wordingOf({ text, venue, address, town, region, country }: ListedPlace) {
@@ -69,16 +80,26 @@ function wordingOf({ text, venue, address, town, region, country }: ListedPlace)
 export async function placeEntries(
   scope: Scope,
   owner: UserRow,
-  entries: ListingEntry[],
+  { entries, matches }: Reading,
 ): Promise<PlacedEntry[]> {
   const { id, displayName, homeCity } = owner;
   const home = owner.accountType === 'venue' ? placeOfUser(owner) : null;
   const near = home ?? (await placeMatcher(scope, id)(splitLocation(homeCity, true)));
   const matchPlace = placeMatcher(scope, id, near);
 
-  async function spotOf({ place, zone }: ListingEntry, uses: number): Promise<Spot> {
-    const listed = wordingOf(place);
+  async function matchOf({ place, zone }: ListingEntry) {
+    const question = JSON.stringify([place, zone, near?.placeId]);
+    if (question in matches) return matches[question] ?? undefined;
     const match = await matchPlace({ ...place, timeZone: zone });
+    // A venue account can move, or make its address private, before Apply.
+    if (!match?.venueId) matches[question] = match ?? null;
+    return match;
+  }
+
+  async function spotOf(entry: ListingEntry, uses: number): Promise<Spot> {
+    const place = withStreetAsAddress(entry.place);
+    const listed = wordingOf(entry.place);
+    const match = await matchOf(entry);
     // A venue in a hamlet that the gazetteer lacks is known by its name, or by being where most entries are.
     const isUsual =
       (uses >= FEWEST_USUAL && uses > entries.length / 2) || areAlike(place.venue ?? '', displayName);
