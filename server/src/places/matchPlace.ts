@@ -35,10 +35,12 @@ function townOfRow(
   if (alone && (alone.population >= LARGE_TOWN || keyOf(alone.name) !== keyOf(text)))
     return { town: alone, address: '' };
   const ending = readTownEnding(towns, text, { near: hints.home, isFinished: true });
+  // What follows an unknown town may be its county, with a namesake anywhere.
+  const isNoCounty = (named: Town) => !town || named.population >= METROPOLIS;
   const last =
     ending &&
     clearChoice(
-      ending.towns.filter(({ hasArea }) => hasArea || ending.isSetOff),
+      ending.towns.filter((named) => named.hasArea || (ending.isSetOff && isNoCounty(named))),
       hints,
     );
   if (!last) return undefined;

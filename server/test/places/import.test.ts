@@ -69,6 +69,12 @@ test('an address is found at each keystroke, and however it is spelled', async (
   expect((await suggest('20-14 fifth ave'))[0].label).toBe('20-14 5th Avenue, Athens, Georgia, US');
 });
 
+test('a register that keeps a street in parts, and its numbers as decimals', async () => {
+  const { suggest, importText } = await startWithBand();
+  await importText('X,Y,Street Number,PRE_DIR,STREET_NAME,STREET_TYPE\n-83.3801,33.9583,285.0,NW,KUDZU,ST');
+  expect((await suggest('285 kudzu'))[0].label).toBe('285 NW Kudzu St, Athens, Georgia, US');
+});
+
 test('another number or another town is never given a known house’s position', async () => {
   const { suggest, importText } = await startWithBand();
   await importText(ATHENS_ADDRESSES);

@@ -47,6 +47,7 @@ test('a town that is unknown or could be any of several gives no place', async (
     { address: '5 Rue de Paris', town: 'Nowhereville' },
     'The Ranch, 1 Old Rd, Nicasio, CA, 94946, United States',
     'The Barn, Tinyhamlet, Washington',
+    'The Barn, Tinyhamlet, Kent',
     'Cafe Berlin',
     'The Oxford',
     'Online',
@@ -57,6 +58,9 @@ test('a town that is unknown or could be any of several gives no place', async (
 test('the poster’s own region settles a namesake', async () => {
   const { match } = await startMatching();
   expect((await match({ town: 'Franklin' }, NASHVILLE)).town).toBe('Franklin, Tennessee, US');
+  const london = { lat: 51.5, lng: -0.12 };
+  expect((await match({ town: 'Amsterdam' }, london)).timeZone).toBe('Europe/Amsterdam');
+  expect(await match('The Barn, Surrey', london)).toBeUndefined();
 });
 
 test('a known venue or house is exact, but only in its own town and under its whole name', async () => {

@@ -1,13 +1,13 @@
 import { type Coordinates, haversineKm } from '@contract/geo';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { usePins } from '@/api/mapQueries';
 import { fetchTownAt } from '@/api/placeCalls';
 import { Button, GUTTER, RoundButton, showFailure, useBottomClearance, usePageWidth } from '@/design-system';
 import { useFeedFilters } from '@/hooks/useFeedFilters';
 import { MapSurface } from '@/platform/map/MapSurface';
-import { kmAtZoom, MAX_ZOOM } from '@/platform/map/surface';
+import { KM_A_DEGREE, kmAtZoom, MAX_ZOOM } from '@/platform/map/surface';
 import { originAt, setOrigin } from '@/store/originStore';
 import { MapHeader } from './MapHeader';
 import { MapSummary } from './MapSummary';
@@ -19,6 +19,8 @@ import { usePinMarks } from './usePinMarks';
 const MOST_PLACES_LISTED = 8;
 const STRAYED_SHARE_OF_VIEW = 0.15;
 const CREDITS_HEIGHT = 14;
+const CARD_TRIM = 90;
+const LIFT_ABOVE_CARD = 80;
 
 export function MapScreen() {
   const filters = useFeedFilters();
@@ -30,6 +32,9 @@ export function MapScreen() {
   );
   const width = usePageWidth();
   const clearance = useBottomClearance();
+  const { height } = useWindowDimensions();
+  const listHeight = height / 4;
+  const roomBelowCentre = height / 2 - clearance - listHeight - CARD_TRIM;
 
   const [selected, select] = useState<Coordinates[]>([]);
   const selectedKeys = new Set(selected.map(pinKey));
@@ -37,7 +42,10 @@ export function MapScreen() {
 
   function openGroup({ lat, lng, members, partsAtZoom = Infinity }: PinGroup) {
     const canPart = partsAtZoom <= MAX_ZOOM;
-    if (canPart) lookAt({ lat, lng, km: kmAtZoom(partsAtZoom + 0.5, lat, width) });
+    const km = canPart ? kmAtZoom(partsAtZoom + 0.5, lat, width) : view.km;
+    const degreesOf = (points: number) => (points * 2 * km) / width / KM_A_DEGREE;
+    const wouldBeCovered = view.lat - lat > degreesOf(roomBelowCentre);
+    if (canPart || wouldBeCovered) lookAt({ lat: lat - degreesOf(LIFT_ABOVE_CARD), lng, km });
     select(
       canPart && members.length > MOST_PLACES_LISTED
         ? []
@@ -89,6 +97,7 @@ export function MapScreen() {
             key={[...selectedKeys].join()}
             places={selected}
             count={selectedShows}
+            listHeight={listHeight}
             filters={filters}
             onClose={() => select([])}
           />

@@ -2,7 +2,7 @@ import type { FeedFilters } from '@contract/feed';
 import { feedOrderFrom } from '@contract/feedRules';
 import type { Coordinates } from '@contract/geo';
 import { countWords } from '@contract/showWords';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { describeFailure } from '@/api/failures';
 import { useShowsAt } from '@/api/mapQueries';
 import { ShowRow } from '@/components/feed/ShowRow';
@@ -12,11 +12,12 @@ import { sayDistance } from '@/utils/readerWords';
 interface Props {
   places: Coordinates[];
   count: number;
+  listHeight: number;
   filters: FeedFilters;
   onClose: () => void;
 }
 
-export function PinCard({ places, count, filters, onClose }: Props) {
+export function PinCard({ places, count, listHeight, filters, onClose }: Props) {
   const { data, error, refetch, fetchNextPage, hasNextPage, isFetching } = useShowsAt(places, filters);
   const shows = data?.pages.flatMap((page) => page.shows).sort(feedOrderFrom(filters));
   const [first] = shows ?? [];
@@ -74,7 +75,7 @@ export function PinCard({ places, count, filters, onClose }: Props) {
           ) : null
         }
         onEndReached={() => hasNextPage && !isFetching && void fetchNextPage()}
-        style={{ maxHeight: Math.min(225, useWindowDimensions().height / 4) }}
+        style={{ maxHeight: listHeight }}
       />
     </View>
   );

@@ -2,10 +2,10 @@ import { type Area, type Coordinates, haversineKm } from '@contract/geo';
 import { MAX_ADDRESS_LENGTH, type Place, TOWN_REACH_KM } from '@contract/places';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { describeFailure } from '@/api/failures';
 import { useCreatePin } from '@/api/placeQueries';
-import { PlaceNeedle } from '@/components/map/faces';
+import { OriginDot, PlaceNeedle } from '@/components/map/faces';
 import { Button, Callout, Sheet, Text } from '@/design-system';
 import { readPosition } from '@/platform/location';
 import { MapSurface } from '@/platform/map/MapSurface';
@@ -14,6 +14,11 @@ import { LocationProblem } from './LocationProblem';
 const VIEW_KM = { town: 3, street: 0.4 };
 // A map settles a few points off where it was sent, which is no choice of the user's.
 const DELIBERATE_SHARE_OF_VIEW = 0.02;
+
+const GUIDANCE =
+  Platform.OS === 'web'
+    ? 'Move the map to the spot. It shows no streets here.'
+    : 'Move the map until the pin is on the door.';
 
 interface Props {
   suggestion: Place;
@@ -91,14 +96,21 @@ export function PinSheet({ suggestion, typedText, onPinned, onClose }: Props) {
         className="overflow-hidden rounded-panel border border-line"
         style={{ height: Math.min(380, Math.max(180, useWindowDimensions().height - 440)) }}
       >
-        <MapSurface label="Map. Move it until the pin is on the door" focus={focus} onMoved={followMap} />
+        <MapSurface
+          label="Map. Move it until the pin is on the door"
+          focus={focus}
+          marks={[
+            { id: 'centre', lat: suggestion.lat, lng: suggestion.lng, look: 'dot', face: <OriginDot /> },
+          ]}
+          onMoved={followMap}
+        />
         <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
           <PlaceNeedle />
         </View>
       </View>
       <View className="flex-row items-center gap-3">
         <Text variant="label" weight="regular" className="flex-1">
-          Move the map until the pin is on the door.
+          {GUIDANCE}
         </Text>
         <Button
           label="Use my position"

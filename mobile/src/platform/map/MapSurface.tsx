@@ -77,7 +77,7 @@ function NativeMap({ usesGoogle, ...props }: MapSurfaceProps & { usesGoogle: boo
         onMapReady={() => setIsReady(true)}
         onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onPress?.()}
         onRegionChangeComplete={({ latitude: lat, longitude: lng, longitudeDelta }) =>
-          onMoved?.({ lat, lng, km: (((longitudeDelta + 360) % 360) / 2) * kmADegreeEast(lat) })
+          isReady && onMoved?.({ lat, lng, km: (((longitudeDelta + 360) % 360) / 2) * kmADegreeEast(lat) })
         }
       >
         {ring && (

@@ -1,7 +1,7 @@
 import { pipeline, Readable } from 'node:stream';
 import Papa from 'papaparse';
 import type { Coordinates } from '@contract/geo';
-import { columnsOf, plainHeading, readEntry } from './entries';
+import { columnsOf, degreesOf, plainHeading, readEntry } from './entries';
 import type { Field, FileRow } from './entries';
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -12,14 +12,12 @@ function isHeader(cells: string[]) {
   return ((has('lat') && has('lng')) || has('point')) && (has('street') || has('address') || has('name'));
 }
 
-const degrees = (text = '') => (text.trim() ? Number(text.replace(',', '.').replace('−', '-')) : NaN);
-
 function positionOf(valueOf: (field: Field) => string): Coordinates {
-  if (valueOf('lat')) return { lat: degrees(valueOf('lat')), lng: degrees(valueOf('lng')) };
+  if (valueOf('lat')) return { lat: degreesOf(valueOf('lat')), lng: degreesOf(valueOf('lng')) };
   const point = valueOf('point');
   const pair = point.match(/-?\d+\.\d+/g)?.slice(-2) ?? [];
   const [lat, lng] = /point/i.test(point) ? pair.reverse() : pair;
-  return { lat: degrees(lat), lng: degrees(lng) };
+  return { lat: degreesOf(lat), lng: degreesOf(lng) };
 }
 
 function rowReader(header: string[]) {

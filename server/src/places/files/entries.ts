@@ -8,7 +8,10 @@ import type { AddressEntry } from '../sites/save';
 const HEADINGS = {
   name: ['venuename', 'venue', 'name', 'tradingname', 'businessname', 'placename', 'sitename', 'facilityname', 'premisesname', 'title'],
   number: ['number', 'addrhousenumber', 'housenumber', 'houseno', 'streetnumber', 'streetno', 'addressnumber', 'civicnumber'],
-  street: ['street', 'addrstreet', 'fullstreetname', 'streetname', 'roadname', 'road', 'addrplace'],
+  street: ['street', 'addrstreet', 'fullstreetname', 'road', 'addrplace'],
+  streetPrefix: ['streetprefix', 'predirection', 'predir', 'stpredir'],
+  streetName: ['streetname', 'roadname', 'stname'],
+  streetType: ['streettype', 'streetsuffix', 'roadtype', 'sttype', 'stpostyp'],
   address: ['venueaddress', 'streetaddress', 'address', 'address1', 'addressline1', 'fulladdress', 'addressfull', 'addrfull', 'siteaddress'],
   city: ['city', 'addrcity', 'town', 'locality', 'municipality', 'suburb'],
   lat: ['lat', 'latitude', 'y'],
@@ -31,6 +34,9 @@ export function splitHouseNumber(address: string): { number: string; street: str
   return { number, street };
 }
 
+export const degreesOf = (text = ''): number =>
+  text.trim() ? Number(text.replace(',', '.').replace('−', '-')) : NaN;
+
 const tidy = (text: string) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 
 /** Address registers often shout: "W 5TH ST". */
@@ -39,9 +45,14 @@ const inTitleCase = (text: string) =>
     ? text
     : text.replace(/(?<=[\p{L}\d'])(?<!\b[NS](?=[EW]\b))\p{Lu}/gu, (letter) => letter.toLowerCase());
 
+function streetOf(valueOf: (field: Field) => string) {
+  if (valueOf('street') || !valueOf('streetName')) return valueOf('street');
+  return `${valueOf('streetPrefix')} ${valueOf('streetName')} ${valueOf('streetType')}`;
+}
+
 export function readEntry(valueOf: (field: Field) => string, { lat, lng }: Coordinates): FileRow {
   const name = tidy(valueOf('name'));
-  const given = { number: tidy(valueOf('number')), street: tidy(valueOf('street')) };
+  const given = { number: tidy(valueOf('number')).replace(/\.0+$/, ''), street: tidy(streetOf(valueOf)) };
   const address = given.number && given.street ? '' : tidy(valueOf('address'));
   // A venue's address stays whole, since it may begin with a floor or go on to a district.
   const { number, street } = !address

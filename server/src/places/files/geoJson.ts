@@ -2,7 +2,7 @@ import { JSONParser } from '@streamparser/json';
 import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
 import type { Coordinates } from '@contract/geo';
-import { columnsOf, plainHeading, readEntry } from './entries';
+import { columnsOf, degreesOf, plainHeading, readEntry } from './entries';
 import type { Field, FileRow } from './entries';
 
 const featureSchema = z.object({
@@ -21,8 +21,8 @@ function middleOf(coordinates: unknown[] = []): Coordinates {
   const points: Coordinates[] = [];
   (function collect(nested: unknown[]) {
     const [lng, lat] = nested;
-    if (typeof lat === 'number' && typeof lng === 'number') points.push({ lat, lng });
-    else nested.filter(Array.isArray).forEach(collect);
+    if (Array.isArray(lng)) nested.filter(Array.isArray).forEach(collect);
+    else points.push({ lat: degreesOf(String(lat)), lng: degreesOf(String(lng)) });
   })(coordinates);
 
   const [first, last, middle] = [points[0], points.at(-1), points[points.length >> 1]];

@@ -16,6 +16,8 @@ export interface TownHints {
 const HINT_POINTS = { country: 0.75, timeZone: 2 };
 // The best namesake must be ten times as likely as the next.
 const CLEAR_LEAD = 1;
+// To a London band, "Amsterdam" is the city, but "Surrey" is not the one in Canada.
+const KNOWN_ABROAD = 600_000;
 
 /** The town that is plainly meant, if one is. A lone village abroad may only be the namesake of one that is missing. */
 export function clearChoice(matches: TownMatch[], { home, timeZone }: TownHints): Town | undefined {
@@ -27,7 +29,8 @@ export function clearChoice(matches: TownMatch[], { home, timeZone }: TownHints)
     .sort(bestFirst);
   if (!best || others.some((rival) => best.score - rival.score <= CLEAR_LEAD && !liesIn(best, rival)))
     return undefined;
-  return best.hasArea || best.population >= LARGE_TOWN || hinted(best) > 0 ? best : undefined;
+  const isWellKnown = best.population >= (home ? KNOWN_ABROAD : LARGE_TOWN);
+  return best.hasArea || isWellKnown || hinted(best) > 0 ? best : undefined;
 }
 
 export function identifyTown(

@@ -7,6 +7,8 @@ import { Anchored } from './Anchored';
 const CITY = 250_000;
 const MARK_SIZE = 44;
 const NUDGES = [0, 38, -38];
+// From further out, a name that stepped aside would stand over some other town.
+const NUDGING_ZOOM = 8;
 
 const boxAround = (centre: Point, width: number, height: number) =>
   bounds(centre.subtract([width / 2, height / 2]), centre.add([width / 2, height / 2]));
@@ -15,10 +17,11 @@ const boxAround = (centre: Point, width: number, height: number) =>
 function placeLabels(map: LeafletMap, towns: MapTown[], marks: Coordinates[]) {
   const pins = marks.map((mark) => boxAround(map.project(mark), MARK_SIZE, MARK_SIZE));
   const names: typeof pins = [];
+  const nudges = map.getZoom() >= NUDGING_ZOOM ? NUDGES : [0];
   return towns.flatMap((town) => {
     const width = town.name.length * (town.population >= CITY ? 9 : 7);
     const centreAt = (nudge: number) => map.project(town).add([0, nudge]);
-    const nudge = NUDGES.find(
+    const nudge = nudges.find(
       (down) => !pins.some((pin) => pin.overlaps(boxAround(centreAt(down), width, 16))),
     );
     const room = boxAround(centreAt(nudge ?? 0), width + 28, 52);
