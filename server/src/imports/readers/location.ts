@@ -4,6 +4,10 @@ import type { ListedPlace } from './types';
 const NUMBER_FIRST = /^\d+[a-z]?(?:[-–/]\d+)? +\S/i;
 const NUMBER_LAST = /\p{L}\.? \d{1,4}[a-z]?$/iu;
 const STREET_WORD = /\S (?:st|street|rd|road|ave|avenue|blvd|boulevard|lane|drive|hwy|highway)\.?$/i;
+const STREET_BEFORE_NUMBER =
+  /^(?:via|viale|calle|carrer|rua|avenida)\b|(?:stra(?:ß|ss)e|str\.?|straat|weg|platz|gasse|allee|laan|gracht|gatan?|vägen|vej) \d/i;
+const POSTCODE_AND_TOWN = /^\d{4,5} \S+$/;
+const UNIT = /^(?:(?:suite|ste|unit|apt|apartment|flat|floor)\.?(?: ?#?\d| [a-z]\d*$)|#)/i;
 const POSTCODE =
   /\b(?:\d{4} ?[A-Z]{2}(?= )|\d{4,6}(?:-\d{3,4})?|[A-Z]\d[A-Z] ?\d[A-Z]\d|[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2})\b/g;
 const REGION_CODE = /^[A-Z]{2,3}$/;
@@ -14,22 +18,44 @@ export const stated = (text: string): string | undefined => (NOWHERE.test(text) 
 
 const withoutPostcode = (part: string) => part.replace(POSTCODE, '').trim();
 
+const isPlainlyStreet = (part: string) =>
+  (NUMBER_FIRST.test(part) && STREET_WORD.test(part)) ||
+  (NUMBER_LAST.test(part) && STREET_BEFORE_NUMBER.test(part));
+
+/** A street in brackets is a part of its own, and the number of "Calle Mayor, 5" is not. */
+const partsOf = (text: string) =>
+  text
+    .replace(/ \(([^()]+)\)/, (whole, inner: string) => (isPlainlyStreet(inner) ? `, ${inner}` : whole))
+    .replace(/(?<=\p{L}), (?=\d{1,3}[a-z]?, \d{4})/iu, ' ')
+    .split(/ ?, ?|(?:^| )[-@] (?=\d)/)
+    .filter(Boolean);
+
 function streetIndex(parts: string[], venueIsKnown: boolean): number {
   const isStreet = (part: string, index: number) =>
     STREET_WORD.test(part) ||
-    (NUMBER_FIRST.test(part) && !/^\d{4,5} \S+$/.test(part)) ||
+    (NUMBER_FIRST.test(part) && !POSTCODE_AND_TOWN.test(part)) ||
     (NUMBER_LAST.test(part) &&
-      (index > 0 ? index < parts.length - 1 : venueIsKnown) &&
+      (index > 0 ? index < parts.length - 1 : venueIsKnown || /^\d{4,5} /.test(parts[1] ?? '')) &&
+      !UNIT.test(part) &&
       !/^[A-Z]{2,3} /.test(part));
   // A name can look like a street ("40 Watt Club"), so the first part is the last resort.
   const later = parts.findIndex((part, index) => (index > 0 || venueIsKnown) && isStreet(part, index));
-  return later < 0 && parts.length > 1 && isStreet(parts[0] ?? '', 0) ? 0 : later;
+  if (later >= 0) return later;
+  const [first = ''] = parts;
+  if (isPlainlyStreet(first)) return 0;
+  // "1234 Broadway" is no postcode and town if a town and its region's code follow.
+  const beforeTown = parts.findIndex(
+    (part, index) =>
+      POSTCODE_AND_TOWN.test(part) && REGION_CODE.test(withoutPostcode(parts[index + 2] ?? '')),
+  );
+  return beforeTown < 0 && parts.length > 1 && isStreet(first, 0) ? 0 : beforeTown;
 }
 
 function readArea(parts: string[]): ListedPlace {
   const [first, ...wider] = parts
+    .filter((part) => !UNIT.test(part))
     .map(withoutPostcode)
-    .filter((part) => part && !/^(?:suite|unit|#)/i.test(part));
+    .filter(Boolean);
   const [town, region, country] = [...(first?.split(/ (?=[A-Z]{2,3}$)(?<=\p{Ll} )/u) ?? []), ...wider];
   return { town, region, country };
 }
@@ -38,10 +64,15 @@ function readArea(parts: string[]): ListedPlace {
 export function splitLocation(source: string, venueIsKnown = false): ListedPlace {
   const text = stated(plainLine(source.replace(/\n/g, ', ')));
   if (!text) return {};
-  const parts = text.split(/ ?, ?|(?:^| )[-@] (?=\d)/).filter(Boolean);
+  const parts = partsOf(text);
   const street = streetIndex(parts, venueIsKnown);
   if (street >= 0) {
-    const venue = parts.slice(0, street).join(', ') || undefined;
+    // Public pages give a venue's name, so a street, which may be someone's home, never becomes one.
+    const venue =
+      parts
+        .slice(0, street)
+        .filter((part) => !isPlainlyStreet(part))
+        .join(', ') || undefined;
     return { text, venue, address: parts[street], ...readArea(parts.slice(street + 1)) };
   }
   const [venue = text, ...area] = parts;
