@@ -21,7 +21,7 @@ const MARKER_WORDS: [Marker, string][] = [
 const PREMISES =
   'we|venue|bar|pub|club|cafe|taproom|brewery|hall|shop|kitchen|offices?|cent(?:er|re)|building';
 const PRIVATE_OCCASIONS =
-  'event|party|hire|function|booking|rental|show|gig|concert|wedding|reception|meeting';
+  'event|party|hire|function|booking|rental|show|gig|concert|wedding|reception|meeting|appointment';
 const DO_NOT_ANNOUNCE = /\b(?:do not|don['’]?t) announce\b/i;
 
 /** These say what an entry is wherever they stand in its title. */
@@ -33,6 +33,7 @@ const TELLING_PHRASES: [Marker, RegExp][] = [
   ['unannounced', DO_NOT_ANNOUNCE],
   ['tentative', /^(?:hold for|\d(?:st|nd|rd|th) hold)\b/i],
   ['tentative', /(?<!\b(?:to|take|a|the)) hold\)?$/],
+  ['tentative', /^(?:open(?: date)?|avail(?:able)?|unbooked|busy|blocked)$/i],
   ['closure', /\b(?:open|opening|regular|holiday) hours\b/i],
   [
     'closure',
@@ -63,7 +64,7 @@ const SET_OFF_BY_CAPITALS = new RegExp(
   'u',
 );
 const WORTH_A_LOOK =
-  /cancel|sold|postpon|tentat|confirm|tbc|pencil|hold|announc|publish|embargo|private|clos|abges|annul|ausver|^(?:dark|off|day|travel|no )/i;
+  /cancel|sold|postpon|tentat|confirm|tbc|pencil|hold|announc|publish|embargo|private|clos|abges|annul|ausver|hours|^(?:dark|off|day|travel|no |open|avail|unbooked|busy|blocked)/i;
 
 function markerOf(captures: unknown[]): Marker[] {
   return MARKER_WORDS.filter((_, index) => captures[index] !== undefined).map(([marker]) => marker);

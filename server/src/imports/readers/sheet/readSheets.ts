@@ -14,7 +14,7 @@ import { daysOf } from './days';
 import { MOST_ROWS } from './grid';
 import type { Grid } from './grid';
 import { rowDetails, titleOf } from './rowDetails';
-import { markerReader } from './rowMarkers';
+import { markedVenueOf, markerReader } from './rowMarkers';
 import { RowClocks } from './rowTimes';
 import { layoutOf, lineOf, showRowsOf } from './rows';
 import type { Layout, ShowRow } from './rows';
@@ -71,7 +71,7 @@ function hasLastingIds(rows: ShowRow[]): boolean {
 function identityOf(row: ShowRow, title: string, { start }: ListingTimes, useIds: boolean): Identity {
   const id = useIds ? lineOf(row, 'id') : '';
   if (id) return { key: `id:${id}`, keyIsDerived: false, seriesKey: undefined };
-  const name = foldText(`${splitMarkers(title).title} ${lineOf(row, 'venue') || lineOf(row, 'location')}`);
+  const name = foldText(`${splitMarkers(title).title} ${markedVenueOf(row).title}`);
   return { key: `${start ? dayOf(start) : row.dateText}|${name}`, keyIsDerived: true, seriesKey: undefined };
 }
 

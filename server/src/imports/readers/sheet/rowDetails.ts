@@ -34,9 +34,12 @@ function lineupOf(row: ShowRow): string[] {
 }
 
 function placeOf(row: ShowRow): ListedPlace {
-  const venue = stated(lineOf(row, 'venue'));
+  const venue = stated(splitMarkers(lineOf(row, 'venue')).title);
   const [address, town] = [stated(lineOf(row, 'address')), stated(lineOf(row, 'town'))];
-  const located = splitLocation(cellOf(row, 'location'), row.layout.indexes.venue !== undefined);
+  const located = splitLocation(
+    splitMarkers(plainLine(cellOf(row, 'location').replace(/\n/g, ', '))).title,
+    row.layout.indexes.venue !== undefined,
+  );
   // An address or a town cell can run on to the region and the country.
   const area = town && /,| [A-Z]{2}$/.test(town) ? splitLocation(town, true) : { town };
   const whole = address && !town ? splitLocation(cellOf(row, 'address'), true) : {};

@@ -1,4 +1,5 @@
 import { foldText } from '@contract/text';
+import { stated } from '../location';
 import { splitMarkers, statusMarkers } from '../markers';
 import type { Marker } from '../markers';
 import { plainLine } from '../text';
@@ -26,6 +27,10 @@ function liesAhead(text: string, now: number): boolean {
     return (midnightOf(year, date.month, date.day) ?? 0) > now;
   });
 }
+
+/** A tour sheet has no titles, so its markers stand beside the venue. A bare "TBC" there is only about the venue. */
+export const markedVenueOf = (row: ShowRow): ReturnType<typeof splitMarkers> =>
+  splitMarkers(stated(lineOf(row, 'venue') || lineOf(row, 'location')) ?? '');
 
 /** Reads what one table's rows say of their state. */
 export function markerReader({ table, columns }: Layout, now: number): (row: ShowRow) => Marker[] {
@@ -57,9 +62,8 @@ export function markerReader({ table, columns }: Layout, now: number): (row: Sho
     }
     const isSet = (text: string) => text !== '' && !NO.test(text) && !/^(?:public|-|n\/a)$/i.test(text);
     if (isSet(lineOf(row, 'doNotAnnounce'))) markers.push('unannounced');
-    const venue = lineOf(row, 'venue') || lineOf(row, 'location');
-    if (isSet(lineOf(row, 'private')) || splitMarkers(venue).markers.includes('private'))
-      markers.push('private');
+    if (isSet(lineOf(row, 'private'))) markers.push('private');
+    markers.push(...markedVenueOf(row).markers);
     return [...markers, ...row.cells.filter(onlySaysState).flatMap(statusMarkers)];
   };
 }

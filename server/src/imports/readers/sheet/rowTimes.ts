@@ -29,7 +29,7 @@ export class RowClocks {
   private readonly keeps24Hours: boolean;
 
   constructor(rows: ShowRow[]) {
-    const starts = rows.map(startText).filter((text) => !/[ap]\.?m?\b/i.test(text));
+    const starts = rows.map(startText).filter((text) => !/[ap]\.?m?\b|noon|midday|midnight/i.test(text));
     const loose = starts.flatMap((text) => this.inCell(text).start?.loose ?? []);
     this.keeps24Hours = loose.filter(Boolean).length < loose.length / 2;
   }

@@ -59,8 +59,7 @@ function runOf(rows: Undated[]): Step[] | undefined {
   return directions.size > 1 || length > (run.length - 1) * SPARSE_MS ? undefined : run;
 }
 
-/** A year for each date that has none, so that a list that runs from November to February turns the year once. */
-export function inferYears(rows: Undated[], now: number): number[] {
+function likeliestYears(rows: Undated[], now: number): number[] {
   const run = rows.length > 0 ? runOf(rows) : undefined;
   if (run) {
     const year = firstYearOf(run, now);
@@ -68,4 +67,19 @@ export function inferYears(rows: Undated[], now: number): number[] {
     if (wrongWeekdays(run, year) <= run.length / 3) return run.map(({ turns }) => year + turns);
   }
   return rows.map((row) => firstYearOf([{ ...row, turns: 0 }], now));
+}
+
+/** A year for each date that has none, so that a list that runs from November to February turns the year once. */
+export function inferYears(rows: Undated[], now: number): number[] {
+  const years = likeliestYears(rows, now);
+  const [first = 0] = years;
+  const days = rows.map(({ date }) => date.month * 100 + date.day);
+  const ascends = new Set(days).size > 2 && days.every((day, index) => day >= (days[index - 1] ?? 0));
+  if (!ascends || first !== new Date(now).getUTCFullYear()) return years;
+  // Read in January, the "Dec 31" below February and March is not last week's.
+  return rows.map((row, index) =>
+    row.headingYear === undefined && wrongWeekdays([{ ...row, turns: 0 }], first) === 0
+      ? Math.max(first, years[index] ?? 0)
+      : (years[index] ?? 0),
+  );
 }
