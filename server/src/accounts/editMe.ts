@@ -38,5 +38,7 @@ export async function editMe(
   if (placeId !== undefined && placeId !== user.placeId) {
     Object.assign(changes, await placeColumns(work, userId, placeId));
   }
+  // Saying that one address is public says nothing of the next, which may be a home.
+  if (user.place && changes.place !== undefined) changes.addressIsPublic ??= 0;
   return toMe(await updateUser(work, user, changes));
 }

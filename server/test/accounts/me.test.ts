@@ -47,6 +47,18 @@ test('an address picked by a venue’s name still takes posts once that venue is
   }
 });
 
+test('a venue’s new address is private until its owner says otherwise', async () => {
+  const server = await startTestServer();
+  const [venue, fan] = [await signUp(server, 'venue'), await signUp(server)];
+  async function moveTo(label, flags) {
+    await venue.patch('/me', { placeId: (await venue.pinPlace(undefined, label)).placeId, ...flags });
+    return (await fan.get(`/users/${venue.id}`)).body.place?.address;
+  }
+  expect(await moveTo('1 Market Square', { addressIsPublic: true })).toBe('1 Market Square');
+  expect(await moveTo('2 Market Square', { addressIsPublic: true })).toBe('2 Market Square');
+  expect(await moveTo('9 Quiet Close')).toBeUndefined();
+});
+
 test('deleting an account cancels its future shows, tells their attendees and withdraws its RSVPs', async () => {
   const server = await startTestServer();
   const [band, other, fan] = [
