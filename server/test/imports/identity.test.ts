@@ -55,6 +55,21 @@ test('new dates of a series follow what was chosen for the series', async () => 
   expect((await venue.shows()).map(({ title }) => title)).toEqual(Array(6).fill('Folk session'));
 });
 
+test('new dates of a series carry on an edit, or an ending, made from one date onward', async () => {
+  const { venue } = await startVenue();
+  const fileOf = (count) => calendar(weekly('w', 'Blues jam', '2027-03-16T19:00', count));
+  await venue.bring(fileOf(4));
+  const flyerUrl = await venue.uploadFlyer();
+  const edit = { title: 'Soul jam', startsAt: '2027-03-30T21:00', flyerUrl };
+  bodyOf(await venue.patch(`/shows/${(await venue.shows())[2].id}?scope=following`, edit));
+  await venue.bring(fileOf(5));
+  const shows = await venue.shows();
+  expect(shows[4]).toMatchObject({ title: 'Soul jam', startsAtLocal: '2027-04-13T21:00', flyerUrl });
+
+  bodyOf(await venue.post(`/shows/${shows[3].id}/cancel?scope=following`));
+  expect([await venue.bring(fileOf(6)), await venue.bring(fileOf(9))]).toEqual([NOTHING, NOTHING]);
+});
+
 test('an entry that turns private gives nothing away, and its show is offered for cancelling', async () => {
   const { venue } = await startVenue();
   await venue.bring(calendar(event(...OTTERS)));

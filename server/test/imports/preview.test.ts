@@ -92,6 +92,8 @@ test('a street given as the whole location never becomes the venue’s name', as
   const { rows } = await venue.preview(calendar(at('12 Cellar Lane'), at('7 Elm Street Memphis TN')));
 
   expect(rows.map(({ venueName }) => venueName)).toEqual(['The Cellar', 'Memphis']);
+  await venue.patch('/me', { addressIsPublic: false });
+  expect((await venue.preview(calendar(at('Cellar Lane')))).rows[0].venueName).toBe('The Cellar');
 });
 
 test('a tour is matched down to the town, each date in its own zone', async () => {

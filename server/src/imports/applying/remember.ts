@@ -9,7 +9,7 @@ import { fingerprintOf, marksOf, saveTracks } from '../planning/tracks';
 import type { Track } from '../planning/tracks';
 
 const KEPT_AFTER_START_MS = 60 * DAY_MS;
-/** A series whose last few dates are all out has been left out, or was ended in the app. */
+/** A series whose last few dates are all out has been left out. */
 const DATES_THAT_END_A_SERIES = 3;
 
 /** A row that `waits` is a linked calendar's new entry, about which nothing has been decided. */

@@ -34,7 +34,7 @@ export function showWriteOf(
   if (live && entry.cancelled) return cancelling(live);
 
   const { night, clock, lengthMs, doorsLeadMs, place, lineup, ...plain } = terms;
-  const flyer = live?.flyer ?? flyers.get(terms.title);
+  const flyer = live?.flyer ?? draft.precedent?.flyer ?? flyers.get(terms.title);
   if (!place || startsAt === null || !flyer) throw new Error('An import tried to publish an unfinished row');
   const fields = {
     ...plain,

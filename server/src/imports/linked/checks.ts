@@ -7,10 +7,11 @@ import { planImport } from '../planning/plan';
 import type { Plan, PlanInput } from '../planning/plan';
 import { planInputFor } from '../previews';
 import { dropUnusedReadings, keepReading, loadReading } from '../readings';
+import type { Reading } from '../readings';
 import { requireImporter } from '../records';
 import type { LinkRecord } from '../tables';
 import { fetchCalendar } from './fetchCalendar';
-import { CHECK_EVERY_MS, changeLink, findLink, recordOfLink } from './links';
+import { CHECK_EVERY_MS, NOTHING_WAITS, changeLink, findLink, recordOfLink } from './links';
 
 const waitingIn = ({ steps, missing }: Plan, publishesNew: boolean): Waiting => ({
   fresh: publishesNew
@@ -51,16 +52,20 @@ async function refresh(context: Context, link: LinkRecord, stopping?: AbortSigna
   // The year ahead moves on, so even a calendar that never changes is read again each day.
   const isRecent = context.now() - earlier.options.now < DAY_MS;
   const fetched = await fetchCalendar(context, owner, isRecent ? link : { url: link.url }, stopping);
-  const input = await planInputFor(context, recordOfLink(context.now(), link), fetched?.reading ?? earlier);
+  const inputOf = (reading: Reading) => planInputFor(context, recordOfLink(context.now(), link), reading);
+  const checked = { failure: null, checkedAt: context.now() };
+  if (!fetched) {
+    // No show can change, but what waited may have passed, or been settled in the app.
+    const plan =
+      link.waiting === NOTHING_WAITS ? undefined : await planImport(context, await inputOf(earlier));
+    const recount = plan && { waiting: JSON.stringify(waitingIn(plan, false)) };
+    return whileCurrent(context, link, (work) => changeLink(work, link.id, { ...checked, ...recount }));
+  }
 
+  const input = await inputOf(fetched.reading);
   await whileCurrent(context, link, async (work, latest) => {
-    if (fetched) await keepReading(work, owner.id, fetched.reading);
-    await changeLink(work, link.id, {
-      ...fetched?.validators,
-      readingId: input.reading.id,
-      failure: null,
-      checkedAt: work.now(),
-    });
+    await keepReading(work, owner.id, fetched.reading);
+    await changeLink(work, link.id, { ...checked, ...fetched.validators, readingId: fetched.reading.id });
     if (latest.dueAt !== null) await keepInStep(work, link, input, Boolean(latest.publishesNew));
     await dropUnusedReadings(work, owner.id);
   });

@@ -11,7 +11,7 @@ import type { LinkRecord } from '../tables';
 import { fetchCalendar, notACalendar } from './fetchCalendar';
 
 export const CHECK_EVERY_MS = 30 * MINUTE_MS;
-const NOTHING_WAITS = JSON.stringify({ fresh: 0, missing: 0, unfit: 0 } satisfies Waiting);
+export const NOTHING_WAITS = JSON.stringify({ fresh: 0, missing: 0, unfit: 0 } satisfies Waiting);
 
 const hostOfLink = ({ url }: LinkRecord) => new URL(url).hostname;
 
@@ -105,6 +105,8 @@ export async function confirmLink(work: Work, { owner, record, reading, amendmen
   await changeLink(work, link.id, {
     startTime: amendments.startTime ?? null,
     waiting: NOTHING_WAITS,
-    dueAt: work.now() + (reading.id === link.readingId ? CHECK_EVERY_MS : 0),
+    dueAt: work.now() + CHECK_EVERY_MS,
+    // The calendar has changed since this preview, so it is read again at once.
+    ...(reading.id !== link.readingId && { dueAt: work.now(), etag: null, lastModified: null }),
   });
 }

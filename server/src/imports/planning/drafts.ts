@@ -9,6 +9,7 @@ import { showPlaceOf } from '../../shows/placing';
 import type { StoredShow } from '../../shows/storedShow';
 import { instantOf } from '../../zones';
 import type { Reading } from '../readings';
+import type { Precedent } from './precedents';
 import type { PlacedEntry } from './spots';
 import { differingTerms, termsOfEntry, termsOfShow, wallStartOf, withTermsOf } from './terms';
 import type { Terms } from './terms';
@@ -31,6 +32,8 @@ export interface KnownEntry extends PlacedEntry {
   track: Track | undefined;
   /** The show that the entry became, if it still exists. */
   show: StoredShow | undefined;
+  /** Given for a new date of a series. */
+  precedent: Precedent | undefined;
   correction: (Correction & { place: Place | undefined }) | undefined;
 }
 
@@ -45,6 +48,7 @@ export interface Draft extends KnownEntry {
   filledClock: Clock | null;
   /** What the file says, under the edits made in the app and the corrections made in the preview. */
   terms: Terms;
+  edited: (keyof Terms)[];
   changes: (keyof Terms)[];
   zone: string;
   listedAt: number | null;
@@ -82,7 +86,7 @@ export function drafterFor(owner: UserRow, reading: Reading, startTime: Clock | 
   }
 
   return (known: KnownEntry): Draft => {
-    const { entry, spot, track, show, correction } = known;
+    const { entry, spot, track, show, correction, precedent } = known;
     const live = isChangeable(show, now) ? show : undefined;
     const applied = live && track?.applied;
     const isAsApplied = applied ? applied.fingerprint === fingerprintOf(entry) : false;
@@ -98,13 +102,10 @@ export function drafterFor(owner: UserRow, reading: Reading, startTime: Clock | 
     const given = applied && !isAsApplied ? givenAgain(read, applied.terms) : read;
     const filledClock = given.clock ? null : (applied?.filledClock ?? startTime);
     let terms = filled(given, filledClock);
-    if (applied && standing) {
-      terms = withTermsOf(
-        terms,
-        standing,
-        differingTerms(standing, filled(applied.terms, applied.filledClock)),
-      );
-    }
+    const edited =
+      applied && standing ? differingTerms(standing, filled(applied.terms, applied.filledClock)) : [];
+    if (standing) terms = withTermsOf(terms, standing, edited);
+    if (precedent) terms = withTermsOf(terms, precedent.terms, precedent.edited);
     terms = corrected(terms, correction);
 
     return {
@@ -113,6 +114,8 @@ export function drafterFor(owner: UserRow, reading: Reading, startTime: Clock | 
       track,
       show,
       correction,
+      precedent,
+      edited,
       live,
       isAsApplied,
       given,

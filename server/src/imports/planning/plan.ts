@@ -12,6 +12,7 @@ import { drafterFor, isChangeable } from './drafts';
 import type { Draft, KnownEntry } from './drafts';
 import { findLookalikes, findOwnShows } from './lookalikes';
 import type { Lookalike } from './lookalikes';
+import { precedentOf } from './precedents';
 import { recognise } from './recognise';
 import type { PlacedEntry } from './spots';
 import { loadTracks } from './tracks';
@@ -102,16 +103,25 @@ export async function planImport(scope: Scope, input: PlanInput): Promise<Plan> 
 
   const draftOf = drafterFor(owner, reading, amendments.startTime ?? null, now);
   const drafts: Draft[] = [];
+  const publishedDates = new Map<string | undefined, Draft[]>();
   for await (const batch of batchesOf(placed, ROWS_PER_STEP)) {
     for (const { entry, spot } of batch) {
       const track = trackOf.get(entry);
+      const precedent = track ? undefined : precedentOf(publishedDates.get(entry.seriesKey));
       const draft = draftOf({
+        precedent,
         entry,
         spot,
         track,
         show: showOf(track),
         correction: corrections.get(entry.key),
       });
+      if (entry.seriesKey && track?.showId) {
+        publishedDates.set(entry.seriesKey, [
+          ...(publishedDates.get(entry.seriesKey)?.slice(-1) ?? []),
+          draft,
+        ]);
+      }
       if (draft.listedAt === null || entry.problem || (draft.listedAt >= from && draft.listedAt < to))
         drafts.push(draft);
     }

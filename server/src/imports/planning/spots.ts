@@ -54,10 +54,10 @@ function meansHome(
   return isInTown && !address && !(venue && match);
 }
 
-function spotAtHome(place: ListedPlace, listed: string, home: Place, name: string): Spot {
-  const namesStreet =
-    hasDigit(home.address) && keyOf(place.venue ?? '').includes(keyOf(home.address.replace(/,.*/, '')));
-  const venue = namesStreet ? undefined : place.venue;
+function spotAtHome(place: ListedPlace, listed: string, home: Place, owner: UserRow): Spot {
+  const name = owner.displayName;
+  // However a file words someone's home, it could give the street away.
+  const venue = owner.addressIsPublic ? place.venue : undefined;
   const spot = { place: showPlaceOf(home), venueName: venue ?? name, venueId: null, isOwn: true, listed };
   if (!venue || listed !== venue || areAlike(venue, name)) return spot;
   const venueName = `${name}, ${venue}`.slice(0, SHOW_LIMITS.venueName).toWellFormed();
@@ -105,12 +105,11 @@ export async function placeEntries(
       (uses >= FEWEST_USUAL && uses > entries.length / 2) || areAlike(place.venue ?? '', displayName);
     if (home && !match && isUsual && place.town) {
       return {
-        ...spotAtHome(place, listed, home, displayName),
+        ...spotAtHome(place, listed, home, owner),
         note: `“${listed}” is taken to be your address.`,
       };
     }
-    if (home && meansHome(place, match, home, displayName))
-      return spotAtHome(place, listed, home, displayName);
+    if (home && meansHome(place, match, home, displayName)) return spotAtHome(place, listed, home, owner);
     const venueName = place.venue ?? match?.name ?? (match ? townName(match.town) : '');
     return {
       place: match ? showPlaceOf(match) : null,

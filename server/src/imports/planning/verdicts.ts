@@ -64,6 +64,8 @@ export function verdictOn(draft: Draft, circumstances: Circumstances): Verdict {
     return { problem: listed ? `“${listed}” was not found on the map` : 'It has no place', needs: 'place' };
   }
   if (live) return forListedShow(draft, circumstances);
+  if (draft.precedent?.hasEnded)
+    return { offer: 'create', problem: 'You ended this series', followsSeries: true };
   if (!draft.track && circumstances.seriesChoice === 'out') {
     return { offer: 'create', problem: 'You left this series out', followsSeries: true };
   }
