@@ -11,7 +11,7 @@ import { typedWords } from './typedText';
 import type { TownEnding, TypedWord } from './typedText';
 import { searchVenueAccounts } from './venueAccounts';
 
-export interface RankedPlace {
+interface RankedPlace {
   place: Place;
   score: number;
 }

@@ -15,7 +15,7 @@ import type { Town, Towns } from './towns/queries';
 import { readTownEnding } from './typedText';
 import { addressAtPoint, typedAddress } from './unstoredPlaces';
 
-export type PlaceToMatch = ListedPlace & { timeZone?: string | undefined };
+type PlaceToMatch = ListedPlace & { timeZone?: string | undefined };
 
 const SAME_BUILDING_KM = 0.15;
 const METROPOLIS = 1_000_000;

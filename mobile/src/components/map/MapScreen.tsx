@@ -62,7 +62,9 @@ export function MapScreen() {
     },
     onError: showFailure,
   });
-  const hasStrayed = !isPlaceholderData && haversineKm(filters, view) > view.km * STRAYED_SHARE_OF_VIEW;
+  const hasLeft = (centre: Coordinates) => haversineKm(centre, view) > view.km * STRAYED_SHARE_OF_VIEW;
+  // Opening a card moves the map too, which is no wish to search there.
+  const hasStrayed = !isPlaceholderData && hasLeft(filters) && (selectedShows === 0 || hasLeft(focus));
 
   return (
     <View className="flex-1 justify-between bg-page">

@@ -6,10 +6,11 @@ import type { Field, FileRow } from './entries';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const MOST_TITLE_ROWS = 20;
+const NAMING_FIELDS: Field[] = ['street', 'streetName', 'address', 'name'];
 
 function isHeader(cells: string[]) {
   const has = (field: Field) => columnsOf(field, cells.map(plainHeading)).length > 0;
-  return ((has('lat') && has('lng')) || has('point')) && (has('street') || has('address') || has('name'));
+  return ((has('lat') && has('lng')) || has('point')) && NAMING_FIELDS.some(has);
 }
 
 function positionOf(valueOf: (field: Field) => string): Coordinates {

@@ -19,7 +19,7 @@ export interface AddressEntry extends Coordinates {
   city: string;
 }
 
-export interface SiteBatch {
+interface SiteBatch {
   sites: SiteRow[];
   houses: HouseRow[];
 }

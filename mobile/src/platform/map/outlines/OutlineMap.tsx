@@ -5,7 +5,7 @@ import { useMapTowns } from '@/api/placeQueries';
 import { PRESSED, Text, usePalette } from '@/design-system';
 import type { MapSurfaceProps } from '../surface';
 import { Anchored } from './Anchored';
-import { RangeRings } from './RangeRings';
+import { RangeRing, rangesOf } from './RangeRing';
 import { ScaleBar } from './ScaleBar';
 import { TownLabels } from './TownLabels';
 import { useBackdrop } from './useBackdrop';
@@ -20,10 +20,20 @@ function Layers({
 }: Sight & Pick<MapSurfaceProps, 'marks' | 'ring'>) {
   const { data: towns } = useMapTowns(surroundings);
   useBackdrop(map, usePalette(), towns);
+  const ranges = ring ? rangesOf(ring, kmAPoint) : [];
   return (
     <>
-      {ring && <RangeRings map={map} area={ring} kmAPoint={kmAPoint} />}
-      {towns && <TownLabels map={map} towns={towns} marks={marks} />}
+      {ranges.map((range) => (
+        <RangeRing key={range.km} map={map} {...range} />
+      ))}
+      {towns && (
+        <TownLabels
+          map={map}
+          kmAPoint={kmAPoint}
+          towns={towns}
+          marks={[...marks, ...ranges.map(({ labelAt }) => labelAt)]}
+        />
+      )}
       {marks.map(({ id, lat, lng, face, label, onPress }) => (
         <Anchored key={id} map={map} lat={lat} lng={lng} isInteractive={Boolean(onPress)}>
           {onPress ? (

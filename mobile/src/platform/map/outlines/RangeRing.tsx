@@ -1,4 +1,4 @@
-import type { Area } from '@contract/geo';
+import type { Area, Coordinates } from '@contract/geo';
 import { circle, type Map as LeafletMap } from 'leaflet';
 import { useEffect } from 'react';
 import { Text, usePalette } from '@/design-system';
@@ -11,14 +11,28 @@ const INNER_RADII = [110, 280];
 const EDGE = { weight: 1.5, dashArray: '2 7' };
 const INNER = { weight: 1, opacity: 0.35 };
 
-function Ring({
-  map,
-  lat,
-  lng,
-  km,
-  label,
-  isEdge,
-}: Area & { map: LeafletMap; label: string; isEdge?: boolean }) {
+interface Range extends Area {
+  label: string;
+  labelAt: Coordinates;
+  isEdge: boolean;
+}
+
+/** The edge of the search, and round distances inside it, which give a map without streets its sense of scale. */
+export function rangesOf({ lat, lng, km: edgeKm }: Area, kmAPoint: number): Range[] {
+  const inner = INNER_RADII.map((radius) => roundDistance(radius * kmAPoint)).filter(
+    ({ km }) => km < edgeKm * 0.7,
+  );
+  return [{ km: edgeKm, label: sayDistance(edgeKm) }, ...inner].map(({ km, label }) => ({
+    lat,
+    lng,
+    km,
+    label,
+    labelAt: { lat: lat + km / KM_A_DEGREE, lng },
+    isEdge: km === edgeKm,
+  }));
+}
+
+export function RangeRing({ map, lat, lng, km, label, labelAt, isEdge }: Range & { map: LeafletMap }) {
   const { outline } = usePalette();
   useEffect(() => {
     const style = { color: outline, fill: false, interactive: false, ...(isEdge ? EDGE : INNER) };
@@ -26,26 +40,10 @@ function Ring({
     return () => void ring.remove();
   }, [map, lat, lng, km, outline, isEdge]);
   return (
-    <Anchored map={map} lat={lat + km / KM_A_DEGREE} lng={lng}>
+    <Anchored map={map} {...labelAt}>
       <Text aria-hidden variant="caption" className="relative top-2.5" style={{ fontSize: 10 }}>
         {label}
       </Text>
     </Anchored>
-  );
-}
-
-/** The edge of the search, and round distances inside it, which give a map without streets its sense of scale. */
-export function RangeRings({ map, area, kmAPoint }: { map: LeafletMap; area: Area; kmAPoint: number }) {
-  const centre = { map, lat: area.lat, lng: area.lng };
-  const inner = INNER_RADII.map((radius) => roundDistance(radius * kmAPoint)).filter(
-    ({ km }) => km < area.km * 0.7,
-  );
-  return (
-    <>
-      <Ring {...centre} km={area.km} label={sayDistance(area.km)} isEdge />
-      {inner.map((ring) => (
-        <Ring key={ring.label} {...centre} {...ring} />
-      ))}
-    </>
   );
 }
