@@ -11,13 +11,18 @@ const ALL_AGES_TERM = '#all-ages';
 const genreTerm = (genre: string) => `#${genre}`;
 const MAX_SEARCH_WORDS = 12;
 
+/** Names such as "!!!" have no words, and are found as they are written. */
+const symbolTerms = (text: string) =>
+  text.split(/\s+/).flatMap((token) => (/^[^\p{L}\p{N}]+$/u.test(token) ? `~${token}` : []));
+
 /** What a show is found by: the words of its names, and its traits. Each has a space before and after it. */
 export function termsOfShow(
   show: Pick<Show, 'title' | 'venueName' | 'lineup' | 'price' | 'ageLimit' | 'genres'>,
 ): string {
-  const names = [show.title, show.venueName, ...show.lineup.map((act) => act.name)];
+  const names = [show.title, show.venueName, ...show.lineup.map((act) => act.name)].join(' ');
   const terms = [
-    ...findableWords(names.join(' ')),
+    ...findableWords(names),
+    ...symbolTerms(names),
     ...show.genres.map(genreTerm),
     ...(isFree(show.price) ? [FREE_TERM] : []),
     ...(show.ageLimit === 0 ? [ALL_AGES_TERM] : []),
@@ -27,7 +32,8 @@ export function termsOfShow(
 
 /** A match's terms hold one text from each list. With no closing space, a typed word matches as a prefix. */
 export function termsWanted(filters: FeedFilters): string[][] {
-  const words = filters.q ? searchWords(filters.q).slice(0, MAX_SEARCH_WORDS) : [];
+  const typed = filters.q ? searchWords(filters.q) : [];
+  const words = (filters.q && typed.length === 0 ? symbolTerms(filters.q) : typed).slice(0, MAX_SEARCH_WORDS);
   const traits = [
     filters.free ? [FREE_TERM] : [],
     filters.allAges ? [ALL_AGES_TERM] : [],

@@ -6,7 +6,7 @@ const withoutNul = (text: string) => !text.includes('\0');
 export function textField(label: string, min: number, max: number) {
   const missing = `${label} is required`;
   return z
-    .string({ error: ({ input }) => (input == null ? missing : `${label} must be text`) })
+    .string({ error: ({ input }) => (input == null && min > 0 ? missing : `${label} must be text`) })
     .trim()
     .min(min, min === 1 ? missing : `${label} must be at least ${min} characters`)
     .max(max, `${label} must be at most ${max.toLocaleString('en')} characters`)

@@ -3,8 +3,7 @@ const DISK_FULL = /^(SQLITE_FULL|ENOSPC|EDQUOT|EFBIG|53100)$/;
 const UNREACHABLE =
   /^(SQLITE_(IOERR|BUSY|CANTOPEN)|E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)|08|53|57P)/;
 // The pg driver's own errors have no code.
-const CONNECTION_LOST =
-  /Connection terminated|timeout exceeded when trying to connect|not queryable|read timeout/;
+const CONNECTION_LOST = /Connection terminated|timeout exceeded when trying to connect|not queryable/;
 
 /** What to tell the user when a fault lies with the disk or the database, and will pass. */
 export function describeOutage({

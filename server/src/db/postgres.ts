@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { PostgresDialect } from 'kysely';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
@@ -9,9 +10,17 @@ const LISTEN = `listen ${CHANNEL}`;
 const CONNECT_TIMEOUT_MS = 5000;
 const RELISTEN_MS = 1000;
 const READERS = 10;
+const READ_SILENCE_MS = 12_000;
+const WRITE_SILENCE_MS = 120_000;
 
 // A lost connection also fails the query that was using it, and that is where it is reported.
 const reportedElsewhere = () => undefined;
+
+/** Unlike a query time-out, this ends the connection, so that no half-done transaction is left on it. */
+const socketEndedAfter = (silenceMs: number) => () => {
+  const socket = new Socket();
+  return socket.setTimeout(silenceMs, () => socket.destroy());
+};
 
 /** Each running server keeps one connection whose last statement was LISTEN. */
 export async function isPostgresInUse(connectionString: string): Promise<boolean> {
@@ -57,8 +66,13 @@ export function postgresEngine(connectionString: string): Engine {
 
   return {
     name: 'postgres',
-    reader: pooled({ max: READERS }),
-    writer: pooled({ max: 1 }),
+    reader: pooled({ max: READERS, stream: socketEndedAfter(READ_SILENCE_MS) }),
+    writer: pooled({
+      max: 1,
+      stream: socketEndedAfter(WRITE_SILENCE_MS),
+      // Frees the write lock if this process freezes while it holds it.
+      idle_in_transaction_session_timeout: WRITE_SILENCE_MS,
+    }),
     begin: `begin; select pg_advisory_xact_lock(${WRITE_LOCK})`,
     commit: `notify ${CHANNEL}; commit`,
     watchOthers,

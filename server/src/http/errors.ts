@@ -1,7 +1,9 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { ErrorBody, FieldErrors } from '@contract/errors';
 import { describeOutage } from '../db/outage';
-import { Refusal, invalid } from './failure';
+import { Refusal, conflict, invalid } from './failure';
+
+const FOREIGN_KEY_CODES = ['SQLITE_CONSTRAINT_FOREIGNKEY', '23503'];
 
 function fieldErrorsOf({ validation = [], validationContext = 'body' }: FastifyError): FieldErrors {
   const fields: FieldErrors = {};
@@ -17,6 +19,8 @@ function refusalFor(error: FastifyError): Refusal {
   if (error.statusCode === 400) return invalid({ body: error.message });
   if (error.statusCode && error.statusCode < 500)
     return new Refusal(error.statusCode, 'refused', error.message);
+  if (FOREIGN_KEY_CODES.includes(error.code))
+    return conflict('gone', 'Something that this needs has just been deleted');
 
   const outage = describeOutage(error);
   if (outage) return new Refusal(503, 'unavailable', outage);

@@ -1,7 +1,8 @@
 import { v7 as newId } from 'uuid';
 import type { NewReport } from '@contract/reports';
+import { requireUser } from '../accounts/users';
 import type { Work } from '../context';
-import { conflict, invalid } from '../http/failure';
+import { conflict, forbidden, invalid } from '../http/failure';
 import { requireShow } from '../shows/queries';
 import type { Looker } from '../shows/visibility';
 import { requireVisibleUser } from '../social/people';
@@ -12,6 +13,8 @@ import type { ReportRow } from './tables';
 const REPORTS_THAT_HIDE = 3;
 
 export async function fileReport(work: Work, reporter: Looker, report: NewReport): Promise<ReportRow> {
+  if ((await requireUser(work, reporter.id)).hidden)
+    throw forbidden('A moderator has stopped this account from reporting');
   const { targetType, targetId } = report;
   const thing = targetType === 'show' ? 'show' : 'account';
   const [earlier] = await findReports(work, { reporterId: reporter.id, targetType, targetId });

@@ -1,6 +1,7 @@
 import type { ShowEdit, ShowFields } from '@contract/showInput';
 import { taggedBandIds } from '@contract/shows';
 import type { Act } from '@contract/shows';
+import { isoOf } from '@contract/time';
 import { findUsers } from '../accounts/users';
 import type { Scope } from '../context';
 import { invalid } from '../http/failure';
@@ -67,7 +68,8 @@ export async function draftEdit(scope: Scope, show: StoredShow, edit: ShowEdit):
   if (mediaUrls) edited.media = await requireGallery(scope, show.ownerId, mediaUrls);
   if (lineup) edited.lineup = await requireLineup(scope, lineup, show);
   if (genres) edited.genres = [...new Set(genres)];
-  if (startsAt) edited.timeTba = false;
+  // A client that sends back the instant it read has not thereby announced a time.
+  if (startsAt && startsAt !== isoOf(show.startsAt)) edited.timeTba = false;
   if (placeId && placeId !== show.placeId) {
     Object.assign(edited, showPlaceOf(await requirePlace(scope, placeId, show.ownerId)));
   }

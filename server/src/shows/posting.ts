@@ -1,6 +1,7 @@
 import { isPoster } from '@contract/accounts';
 import type { NewShow } from '@contract/showInput';
 import type { Viewer } from '../accounts/sessions';
+import { requireUser } from '../accounts/users';
 import { saveListings, withVenue } from '../calendars/venueLink';
 import type { Work } from '../context';
 import { forbidden } from '../http/failure';
@@ -24,11 +25,13 @@ function findEarlierPost({ db }: Work, userId: string, key: string) {
 }
 
 export async function postShow(work: Work, poster: Viewer, post: NewShow, key?: string): Promise<StoredShow> {
-  requirePostingRights(poster);
+  // The account may have been hidden or deleted while this request waited for its turn.
+  requirePostingRights(await requireUser(work, poster.id));
   const earlier = key && (await findEarlierPost(work, poster.id, key));
   if (earlier) return requireShow(work, poster, earlier.showId);
 
   const { repeat, skipNights, ...fields } = post;
+  if (poster.accountType === 'band') fields.lineup ??= [{ userId: poster.id }];
   const draft = await withVenue(work, poster, { after: await draftShow(work, poster.id, fields) }, fields);
   const dates = repeat ? await beginSeries(work, draft, repeat, post) : [draft];
   const [show = draft] = await saveListings(

@@ -57,7 +57,7 @@ test('a show stays while it is on, in every range that has begun, and then drops
 test('search and the other filters narrow the feed, its count and its pins alike', async () => {
   const { server, fan, ask, titles } = await sceneWith({
     'Motörhead tribute': { price: 'Free', genres: ['metal'], venueName: "O'Malley's" },
-    'Motown night': { ageLimit: 0, genres: ['soul'], lineup: [{ name: 'AC/DC' }] },
+    'Motown night': { ageLimit: 0, genres: ['soul'], lineup: [{ name: 'AC/DC' }, { name: '!!!' }] },
     'Far away': { at: kmNorthOf(NASHVILLE, 40) },
   });
   const followed = await signUp(server, 'venue');
@@ -70,6 +70,9 @@ test('search and the other filters narrow the feed, its count and its pins alike
     [{ q: 'moto omal' }, ['Motörhead tribute']],
     [{ q: 'acdc' }, ['Motown night']],
     [{ q: "100%_' or 1=1" }, []],
+    [{ q: '!!!' }, ['Motown night']],
+    [{ q: '#' }, []],
+    [{ q: 'band' }, ['Motörhead tribute']],
     [{ free: true }, ['Motörhead tribute']],
     [{ allAges: true }, ['Motown night']],
     [{ genres: 'soul,jazz' }, ['Motown night']],

@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { hideAccount } from '../../src/moderation/hiding';
+import { postShow } from '../../src/shows/posting';
 import { NASHVILLE, hoursFromNow, signUp } from '../support/apiClient';
 import { solidPng } from '../support/png';
 import { startTestServer } from '../support/testServer';
@@ -114,4 +116,35 @@ test('attendees hear of a new time, a new address and a cancellation, and of not
   server.setClock(hoursFromNow(24 * 33));
   await server.runJobs();
   expect((await fan.get('/me/notices')).body.notices).toEqual([]);
+});
+
+test('an account that is hidden while its post waits can neither post nor report', async () => {
+  const server = await startTestServer();
+  const [band, other] = [await signUp(server, 'band'), await signUp(server, 'band')];
+  const asSignedIn = { ...band.user, hidden: 0 };
+  const fields = await band.showFields();
+
+  await server.context.write((work) => hideAccount(work, band.id));
+
+  await expect(server.context.write((work) => postShow(work, asSignedIn, fields))).rejects.toMatchObject({
+    status: 403,
+  });
+  expect(
+    (await band.post('/reports', { targetType: 'user', targetId: other.id, reason: 'spam' })).status,
+  ).toBe(403);
+});
+
+test('a new display name reaches the cards and the search', async () => {
+  const server = await startTestServer();
+  const [band, venue] = [await signUp(server, 'band'), await signUp(server, 'venue')];
+  await band.postShow();
+  await venue.postShow({ venueName: venue.user.displayName });
+
+  await band.patch('/me', { displayName: 'Quokka Parade' });
+  await venue.patch('/me', { displayName: 'Quokka Hall' });
+
+  expect((await band.get('/shows', { ...NASHVILLE, q: 'quokka' })).body.shows).toMatchObject([
+    { lineup: [{ name: 'Quokka Parade' }] },
+    { venueName: 'Quokka Hall' },
+  ]);
 });

@@ -111,3 +111,12 @@ test('after new zone rules a future show keeps its wall time', async () => {
     { startsAt: '2027-01-16T03:00:00.000Z', version: 2 },
   ]);
 });
+
+test('Time TBA stays when its start is sent back as it was read, and ends when a time is given', async () => {
+  const { server, band } = await bandInJanuary();
+  const { id, startsAt, startsAtLocal } = await band.postShow({ startsAt: '2027-01-15T20:00' });
+  await server.context.write(({ db }) => db.updateTable('shows').set({ timeTba: 1 }).execute());
+
+  expect((await band.patch(`/shows/${id}`, { title: 'Retitled', startsAt })).body.timeTba).toBe(true);
+  expect((await band.patch(`/shows/${id}`, { startsAt: startsAtLocal })).body.timeTba).toBe(false);
+});
