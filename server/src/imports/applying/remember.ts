@@ -6,7 +6,7 @@ import type { Work } from '../../context';
 import { batchesOf } from '../../db/batches';
 import type { Plan, Step } from '../planning/plan';
 import { fingerprintOf, marksOf, saveTracks } from '../planning/tracks';
-import type { Track } from '../planning/tracks';
+import type { EntryTrack } from '../planning/tracks';
 
 const KEPT_AFTER_START_MS = 60 * DAY_MS;
 /** A series whose last few dates are all out has been left out. */
@@ -34,7 +34,11 @@ function wholeSeriesChoice(dates: Ruling[]) {
   return open.every((date) => date.draft.entry.withheld && !isOut(date)) ? 'in' : null;
 }
 
-function trackAfter({ draft, verdict, fate, madeId }: Ruling, plan: Plan, series: Track['series']): Track {
+function trackAfter(
+  { draft, verdict, fate, madeId }: Ruling,
+  plan: Plan,
+  series: EntryTrack['series'],
+): EntryTrack {
   const { entry, track, live, listedAt } = draft;
   const { now: readAt, to } = plan.reading.options;
   const isInStep = fate === 'applied' || (live && !verdict.offer && !verdict.problem);
@@ -71,11 +75,11 @@ export async function remember(
   rulings: Ruling[],
   ownerLooked: boolean,
 ): Promise<void> {
-  const seriesOf = new Map<string | undefined, Track['series']>();
+  const seriesOf = new Map<string | undefined, EntryTrack['series']>();
   for (const [key, dates] of groupBy(rulings, ({ draft }) => draft.entry.seriesKey)) {
     if (key !== undefined) seriesOf.set(key, { key, whole: wholeSeriesChoice(dates) });
   }
-  const changed = new Map<string, Track>();
+  const changed = new Map<string, EntryTrack>();
   for await (const batch of batchesOf(rulings, 50)) {
     for (const ruling of batch) {
       const { track, entry } = ruling.draft;

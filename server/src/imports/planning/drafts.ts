@@ -14,7 +14,7 @@ import type { PlacedEntry } from './spots';
 import { differingTerms, termsOfEntry, termsOfShow, wallStartOf, withTermsOf } from './terms';
 import type { Terms } from './terms';
 import { fingerprintOf } from './tracks';
-import type { Track } from './tracks';
+import type { EntryTrack } from './tracks';
 
 const COLUMNS_BEHIND: [keyof Terms, SheetField[]][] = [
   ['clock', ['time', 'doors']],
@@ -29,7 +29,7 @@ const COLUMNS_BEHIND: [keyof Terms, SheetField[]][] = [
 ];
 
 export interface KnownEntry extends PlacedEntry {
-  track: Track | undefined;
+  track: EntryTrack | undefined;
   /** The show that the entry became, if it still exists. */
   show: StoredShow | undefined;
   /** Given for a new date of a series. */

@@ -2,31 +2,31 @@ import { setImmediate } from 'node:timers/promises';
 import { groupBy } from '@contract/lists';
 import type { ListingEntry } from '../readers/types';
 import { areAlike } from './likeness';
-import type { Marks, Track } from './tracks';
+import type { Marks, EntryTrack } from './tracks';
 
 // Among more candidates than this no pair is certain, and comparing them all would take quadratic time.
 const MOST_CANDIDATES = 12;
 const NEARBY_NIGHTS = [1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6, -6];
 
-export interface Suitor extends Pick<Track, 'key' | 'marks'> {
+export interface Suitor extends Pick<EntryTrack, 'key' | 'marks'> {
   entry: ListingEntry;
 }
 
 /** One way to recognise an entry: among the tracks that have its signature, the only one that fits. */
 export interface Clue {
-  signature(side: Suitor | Track): string;
+  signature(side: Suitor | EntryTrack): string;
   /** Where a track's signature is not made as an entry's is. */
-  trackSignature?(track: Track): string;
-  fits?(suitor: Suitor, track: Track): boolean;
+  trackSignature?(track: EntryTrack): string;
+  fits?(suitor: Suitor, track: EntryTrack): boolean;
 }
 
 /** Tries each clue in turn on what the earlier ones left. Two suitors for one track get neither. */
 export async function pairUp(
   suitors: Iterable<Suitor>,
-  tracks: Iterable<Track>,
+  tracks: Iterable<EntryTrack>,
   clues: Clue[],
-): Promise<Map<Suitor, Track>> {
-  const pairs = new Map<Suitor, Track>();
+): Promise<Map<Suitor, EntryTrack>> {
+  const pairs = new Map<Suitor, EntryTrack>();
   const [freeSuitors, freeTracks] = [new Set(suitors), new Set(tracks)];
   for (const { signature, trackSignature = signature, fits = () => true } of clues) {
     if (freeSuitors.size === 0 || freeTracks.size === 0) break;
@@ -52,7 +52,8 @@ const by =
   ({ marks }: { marks: Marks }) =>
     names.map((name) => marks[name]).join('|');
 const byKey = ({ key }: { key: string }) => key;
-export const likeTitles = (suitor: Suitor, track: Track) => areAlike(suitor.marks.title, track.marks.title);
+export const likeTitles = (suitor: Suitor, track: EntryTrack) =>
+  areAlike(suitor.marks.title, track.marks.title);
 
 /** An id such as "7" may be in any file. One with a host or a long random part is in one only. */
 const isUniqueAnywhere = (key: string) => key.includes('@') || key.length >= 20;
@@ -69,10 +70,10 @@ export const SURE_CLUES: Clue[] = [
  * Clues to a retitled or moved entry, which hold only between versions of one file. `isOver` says that a track's
  * show was cancelled or deleted, so that a booking in its slot is another show.
  */
-export function likelyClues(everyone: Suitor[], isOver: (track: Track) => boolean): Clue[] {
+export function likelyClues(everyone: Suitor[], isOver: (track: EntryTrack) => boolean): Clue[] {
   const billing = by('title', 'venue');
   const namesakes = groupBy(everyone, billing);
-  const onNight = (shift: number) => (side: Suitor | Track) =>
+  const onNight = (shift: number) => (side: Suitor | EntryTrack) =>
     `${billing(side)}|${(side.marks.night ?? NaN) + shift}`;
   return [
     { signature: byKey },

@@ -16,7 +16,7 @@ import { precedentOf } from './precedents';
 import { recognise } from './recognise';
 import type { PlacedEntry } from './spots';
 import { loadTracks } from './tracks';
-import type { Source, Track } from './tracks';
+import type { Source, EntryTrack } from './tracks';
 import { verdictOn } from './verdicts';
 import type { Verdict } from './verdicts';
 
@@ -41,7 +41,7 @@ export interface Plan extends PlanInput {
   source: Source;
   steps: Step[];
   /** Shows that the file no longer announces. */
-  missing: { track: Track; show: StoredShow; reason: string }[];
+  missing: { track: EntryTrack; show: StoredShow; reason: string }[];
 }
 
 async function correctionsByRow(scope: Scope, ownerId: string, { corrections = [] }: Amendments) {
@@ -56,7 +56,7 @@ async function correctionsByRow(scope: Scope, ownerId: string, { corrections = [
 }
 
 /** What was chosen for the last known date of each series. */
-const seriesChoicesOf = (tracks: Track[]) =>
+const seriesChoicesOf = (tracks: EntryTrack[]) =>
   new Map(
     tracks
       .toSorted((a, b) => a.keepUntil - b.keepUntil)
@@ -85,7 +85,7 @@ export async function planImport(scope: Scope, input: PlanInput): Promise<Plan> 
     scope,
     tracks.flatMap(({ showId }) => (showId && !own.has(showId) ? showId : [])),
   );
-  const showOf = (track?: Track) =>
+  const showOf = (track?: EntryTrack) =>
     track?.showId ? (own.get(track.showId) ?? started.get(track.showId)) : undefined;
 
   const { trackOf, dropped, source } = await recognise({

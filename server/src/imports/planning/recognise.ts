@@ -5,12 +5,12 @@ import type { Reading } from '../readings';
 import { SURE_CLUES, likeTitles, likelyClues, pairUp } from './pairing';
 import type { Suitor } from './pairing';
 import { marksOf } from './tracks';
-import type { Source, Track } from './tracks';
+import type { Source, EntryTrack } from './tracks';
 
 interface Recognition {
-  trackOf: Map<ListingEntry, Track>;
+  trackOf: Map<ListingEntry, EntryTrack>;
   /** Coming entries that earlier versions of this file had, and this one lacks. */
-  dropped: Track[];
+  dropped: EntryTrack[];
   /** The source that new entries join. */
   source: Source;
 }
@@ -20,8 +20,8 @@ interface Sighting {
   /** The file as a source of its own. A linked calendar is the same one each time. */
   source: Source;
   isLinked: boolean;
-  tracks: Track[];
-  isOver(track: Track): boolean;
+  tracks: EntryTrack[];
+  isOver(track: EntryTrack): boolean;
   now: number;
 }
 
@@ -31,7 +31,7 @@ interface Evidence {
   shared: number;
   /** How many of its coming entries are not. */
   unpaired: number;
-  likely: Map<Suitor, Track>;
+  likely: Map<Suitor, EntryTrack>;
 }
 
 /** Another room's calendar or next month's sheet says nothing about what it leaves out. */
@@ -60,8 +60,8 @@ export async function recognise({
   for await (const batch of batchesOf(reading.entries)) {
     for (const entry of batch) suitors.push({ entry, key: entry.key, marks: marksOf(entry) });
   }
-  const [free, paired] = [new Set(suitors), new Set<Track>()];
-  const accept = (pairs: Map<Suitor, Track>) =>
+  const [free, paired] = [new Set(suitors), new Set<EntryTrack>()];
+  const accept = (pairs: Map<Suitor, EntryTrack>) =>
     pairs.forEach((track, suitor) => {
       found.trackOf.set(suitor.entry, track);
       free.delete(suitor);
@@ -71,12 +71,12 @@ export async function recognise({
 
   const { from, to } = reading.options;
   const outside = new Set(reading.outsideKeys);
-  const isComing = ({ listedAt }: Track) =>
+  const isComing = ({ listedAt }: EntryTrack) =>
     listedAt === null || (listedAt >= Math.max(from, now) && listedAt < to);
   const seriesKeys = new Set(
     reading.entries.map((entry) => (entry.keyIsDerived ? undefined : entry.seriesKey)),
   );
-  const isShared = (track: Track) =>
+  const isShared = (track: EntryTrack) =>
     paired.has(track) || outside.has(track.key) || (track.series && seriesKeys.has(track.series.key));
   const clues = likelyClues(suitors, isOver);
   for (const [id, family] of groupBy(comparable, (track) => track.source.id)) {

@@ -28,7 +28,7 @@ export interface Source {
 }
 
 /** What is remembered of one entry from one import to the next. */
-export interface Track {
+export interface EntryTrack {
   id: string;
   showId: string | null;
   /** The import that made the show. */
@@ -66,14 +66,14 @@ export const marksOf = ({ title, lineup, place, start, timeTba }: ListingEntry):
   clock: start && !timeTba ? clockOf(start) : null,
 });
 
-export async function loadTracks({ db }: Scope, ownerId: string): Promise<Track[]> {
+export async function loadTracks({ db }: Scope, ownerId: string): Promise<EntryTrack[]> {
   const all = await db
     .selectFrom('importTracks')
     .select('id')
     .where('ownerId', '=', ownerId)
     .orderBy('id')
     .execute();
-  const tracks: Track[] = [];
+  const tracks: EntryTrack[] = [];
   for await (const ids of batchesOf(
     all.map(({ id }) => id),
     TRACKS_PER_STEP,
@@ -89,7 +89,7 @@ export async function loadTracks({ db }: Scope, ownerId: string): Promise<Track[
   return tracks;
 }
 
-export async function saveTracks({ db }: Work, ownerId: string, tracks: Track[]): Promise<void> {
+export async function saveTracks({ db }: Work, ownerId: string, tracks: EntryTrack[]): Promise<void> {
   for await (const batch of batchesOf(tracks, TRACKS_PER_STEP)) {
     const rows = batch.map((track) => {
       const { id, showId, madeBy, keepUntil } = track;

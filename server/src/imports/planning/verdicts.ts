@@ -1,7 +1,7 @@
 import type { ImportRow, Offer } from '@contract/imports';
 import type { Draft } from './drafts';
 import type { Lookalike } from './lookalikes';
-import type { Track } from './tracks';
+import type { EntryTrack } from './tracks';
 
 /**
  * With an offer and no problem, a row is applied unless it is left out; with both, only if it is ticked. A problem
@@ -21,7 +21,7 @@ interface Circumstances {
   now: number;
   readAt: number;
   lookalike: Lookalike | undefined;
-  seriesChoice: NonNullable<Track['series']>['whole'] | undefined;
+  seriesChoice: NonNullable<EntryTrack['series']>['whole'] | undefined;
 }
 
 const LEFT_OUT = 'You left this out';
