@@ -1,9 +1,11 @@
+import { haversineKm } from '@contract/geo';
 import type { Place } from '@contract/places';
 import { SHOW_LIMITS } from '@contract/showInput';
 import type { Show } from '@contract/shows';
 import { DAY_MS, dayOf, isoOf } from '@contract/time';
 import type { UserRow } from '../accounts/tables';
 import { findUsers, placeOfUser, publicPlaceOf, toProfile } from '../accounts/users';
+import { SAME_PLACE_KM } from '../calendars/clashes';
 import { calendarEntries } from '../calendars/entries';
 import type { Scope } from '../context';
 import { batchesOf } from '../db/batches';
@@ -24,10 +26,14 @@ const LAST_NIGHT = '2200-01-01';
 
 function toPublicShow(stored: StoredShow, publicPlaces: (Place | null)[]): PublicShow {
   const { address, lat, lng, approximate, placeId, rsvpCount, ...show } = toShow(stored);
-  const isPublic = publicPlaces.some(
-    (place) => place?.address === address && place.lat === lat && place.lng === lng,
+  // A venue may have corrected its pin since the show was posted. Only the public pin is ever given.
+  const place = publicPlaces.find(
+    (known) => known?.address === address && haversineKm(known, stored) <= SAME_PLACE_KM,
   );
-  return { ...show, street: isPublic ? { address, lat, lng, approximate } : null };
+  return {
+    ...show,
+    street: place ? { address, lat: place.lat, lng: place.lng, approximate: place.approximate } : null,
+  };
 }
 
 const isListedVenue = (user: UserRow) => user.accountType === 'venue' && !user.hidden;

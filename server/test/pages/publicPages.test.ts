@@ -72,6 +72,14 @@ test('the street is given only while the venue calls it public, and no attendee 
   expect(told).not.toMatch(/Front Row|@example\.com/);
 });
 
+test('a venue that corrects its pin keeps the street on the shows that it has posted', async () => {
+  const { server, venue } = await setUp();
+  const show = await venue.book();
+  const { placeId } = await venue.pinPlace(kmNorthOf(NASHVILLE, 0.03), STREET);
+  bodyOf(await venue.patch('/me', { placeId, addressIsPublic: true }));
+  expect((await visit(server, `/s/${show.id}`)).text).toContain(STREET);
+});
+
 test('a band’s house show has no street, nor has a public venue’s show elsewhere', async () => {
   const { server, venue, everythingOn } = await setUp();
   for (const poster of [await signUp(server, 'band'), venue]) {
