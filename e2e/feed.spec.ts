@@ -119,19 +119,19 @@ test('a phone in another zone reads the clock on the venue’s wall, and 00:30 i
 
 test('shows come on, fold and drop out as time passes', async ({ server, openApp }) => {
   const band = await signUp(server, 'band');
-  for (const title of ['First Set', 'Second Set', 'Third Set'])
-    await band.postShow({ title, startsAt: hoursFromNow(1) });
+  for (let set = 1; set <= 45; set++)
+    await band.postShow({ title: `Set ${set}.`, startsAt: hoursFromNow(1) });
   await band.postShow({ title: 'Still to Come', startsAt: hoursFromNow(30) });
   const page = await openApp(await signUp(server));
   await page.clock.install();
   await page.reload();
-  await expect(cardsOf(page)).toHaveCount(4);
+  await expect(cardOf(page, 'Set 1.')).toBeVisible();
 
   await page.clock.fastForward('01:01:00');
   await expect(page.getByRole('heading', { name: 'On now' })).toBeInViewport();
   await expect(cardsOf(page)).toHaveText([/Still to Come/]);
-  await page.getByRole('button', { name: '3 shows on now' }).click();
-  await expect(cardOf(page, 'Second Set')).toContainText('On now');
+  await page.getByRole('button', { name: '45 shows on now' }).click();
+  await expect(cardOf(page, 'Set 2.')).toContainText('On now');
   await expectAccessible(page);
 
   await page.clock.fastForward('04:00:00');

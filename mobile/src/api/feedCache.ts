@@ -16,7 +16,7 @@ import { fetchFeedPage } from './feedCalls';
 import { followedIdsQuery } from './profileQueries';
 import { queryClient } from './queryClient';
 
-const LONG_PAGE = 100;
+export const LONG_PAGE = 100;
 const MOST_PAGES_AT_ONCE = 30;
 
 const feedKey = (filters: FeedFilters) => ['feed', filters];

@@ -2,12 +2,18 @@ import type { FeedFilters } from '@contract/feed';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { loadNextPage } from '@/api/feedCache';
+import { loadNextPage, LONG_PAGE } from '@/api/feedCache';
 import type { Listing } from '@/feed/listing';
 import { useLiveStore } from '@/live';
 import type { FeedListHandle } from './useFeedRows';
 
 const ROWS_IN_HAND = 10;
+
+/** While all that has loaded is on now, each page doubles it, to reach what has yet to start sooner. */
+function pageSizeFor(list: FeedListHandle | null): number | undefined {
+  const last = list?.props.data?.at(-1);
+  return last?.kind === 'fold' ? Math.min(last.shows.length, LONG_PAGE) : undefined;
+}
 
 /** Keeps some rows loaded below the screen. The list's own `onEndReached` misses a page that adds no row to a fold. */
 export function useFeedPaging(
@@ -15,7 +21,9 @@ export function useFeedPaging(
   listing: Listing | undefined,
   list: FeedListHandle | null,
 ) {
-  const { mutate, isPending, error } = useMutation({ mutationFn: () => loadNextPage(filters) });
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () => loadNextPage(filters, pageSizeFor(list)),
+  });
 
   function loadIfNearEnd() {
     if (!listing?.next || isPending) return;
@@ -32,5 +40,5 @@ export function useFeedPaging(
   const retry = useEffectEvent(() => error && loadIfNearEnd());
   useEffect(() => void retry(), [isOnline, isLive]);
 
-  return { onScroll, error, retry: () => mutate() };
+  return { onScroll, isPending, error, retry: () => mutate() };
 }

@@ -3,6 +3,7 @@ import { phaseOf } from '@contract/nights';
 import type { Show } from '@contract/shows';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { narrowedTo } from '@/feed/lastFeed';
 import { tonightAt } from '@/feed/listing';
 import { type FeedRow, rowsOf } from '@/feed/rows';
@@ -13,6 +14,9 @@ import { useLiveFeed } from './useLiveFeed';
 import { useNow } from './useNow';
 
 export type FeedListHandle = FlashListRef<FeedRow>;
+
+/** A browser abandons an animated scroll as soon as the list corrects its own offset. */
+export const CAN_GLIDE = Platform.OS !== 'web';
 
 function rowsInView(list: FeedListHandle | null): RowInView[] {
   if (!list?.getLayout(0)) return [];

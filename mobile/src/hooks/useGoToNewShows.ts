@@ -11,7 +11,7 @@ import { showFailure } from '@/design-system';
 import { type Listing, withWaitingMerged } from '@/feed/listing';
 import { useLiveEvents } from '@/live';
 import { openShow } from '@/utils/openShow';
-import type { FeedListHandle } from './useFeedRows';
+import { CAN_GLIDE, type FeedListHandle } from './useFeedRows';
 
 // After its rows change, the list corrects its own offset and ignores scrolling for 100 ms.
 const LIST_SETTLES_MS = 150;
@@ -33,7 +33,7 @@ export function useGoToNewShows({ filters, listing, list, unfold }: Surroundings
     if (phaseOf(show, Date.now()) === 'onNow') unfold();
     await new Promise((resolve) => setTimeout(resolve, LIST_SETTLES_MS));
     const index = list?.props.data?.findIndex((row) => row.kind === 'show' && row.show.id === show.id) ?? -1;
-    if (index >= 0) void list?.scrollToIndex({ index, viewPosition: 0.25, animated: true });
+    if (index >= 0) void list?.scrollToIndex({ index, viewPosition: 0.25, animated: CAN_GLIDE });
     return index >= 0;
   }
 

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { act } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { changeListing, loadNextPage } from '@/api/feedCache';
-import { withWaitingMerged } from '@/feed/listing';
+import { reaches, withWaitingMerged } from '@/feed/listing';
 import { useLiveFeed } from '@/hooks/useLiveFeed';
 import { useNow } from '@/hooks/useNow';
 import { reconnectNow, reportShow } from '@/live';
@@ -75,7 +75,16 @@ const MISHAPS = {
     await server.kill();
     await server.start();
   },
-  scroll: ({ filters }) => ignoreFailure(loadNextPage(filters, 3)),
+  /** A show on the next page changes after the server has read that page. */
+  async scroll(scene, _, n) {
+    const { listing } = scene.feed.current;
+    const next = (await loadFresh(scene)).find((show) => listing && !reaches(listing, show));
+    ignoreFailure(loadNextPage(scene.filters, 3));
+    await sleep(40);
+    if (next) await scene.edit(next, { price: `$${n}` });
+  },
+  /** A later mishap could mend what an earlier one broke, so the loaded part is compared along the way too. */
+  compare: (scene) => expectFresh(scene),
   tapBanner: ({ filters }) => changeListing(filters, withWaitingMerged),
   pause: () => sleep(120),
 };
@@ -87,8 +96,27 @@ async function comeBack() {
   await untilStatus('live');
 }
 
+async function loadFresh({ me, filters }) {
+  const { shows } = (await me.get('/shows', { ...filters, limit: 100 })).body;
+  return withoutDistance(shows);
+}
+
+const withoutDistance = (shows) => shows.map(({ distanceKm, ...show }) => show);
+
+async function expectFresh(scene, { toTheEnd = false } = {}) {
+  await comeBack();
+  const fresh = await loadFresh(scene);
+  await until(async () => {
+    if (toTheEnd) await loadNextPage(scene.filters);
+    const listing = withWaitingMerged(scene.feed.current.listing);
+    expect(withoutDistance(listing.shows)).toEqual(
+      fresh.filter((show) => toTheEnd || reaches(listing, show)),
+    );
+  });
+}
+
 const STEPS = { ...WRITES, ...MISHAPS };
-const step = fc.tuple(fc.constantFrom(...Object.keys(STEPS), ...Object.keys(WRITES)), fc.nat(11), fc.nat(39));
+const step = fc.tuple(fc.constantFrom(...Object.keys(STEPS), ...Object.keys(WRITES)), fc.nat(15), fc.nat(39));
 
 async function setScene(cast, origin) {
   const { band, me } = cast;
@@ -97,8 +125,8 @@ async function setScene(cast, origin) {
   return {
     ...cast,
     filters: { ...origin, km: 25, to: hoursFromNow(130) },
-    // Steps pick among a few shows on each side of the first page's end, so that they often meet.
-    shows: (await postGigs(band, 32, origin)).filter((_, index) => index % 5 === 4),
+    // Steps pick among a third of the shows, on each side of the first page's end, so that they often meet.
+    shows: (await postGigs(band, 32, origin)).filter((_, index) => index % 3 === 1),
     start: (n) => hoursFromNow(6 + 12 * (n % 13), opening),
     spot: (n) => kmNorthOf(origin, [0, 5, 24, 26][n % 4]),
     ownerOf,
@@ -109,8 +137,6 @@ async function setScene(cast, origin) {
   };
 }
 
-const withoutDistance = (shows) => shows.map(({ distanceKm, ...show }) => show);
-
 test('after any mix of writes and mishaps, the feed equals a fresh load', async () => {
   const server = await startServer();
   const [band, me, ...fans] = await Promise.all(
@@ -118,31 +144,25 @@ test('after any mix of writes and mishaps, the feed equals a fresh load', async 
   );
   const cast = { server, band, me, fans, moderator: await signUpModerator(server) };
   // Answers travel slowly, so that events overtake them.
-  globalThis.fetch = async (...call) => sleep(150, await realFetch(...call));
+  globalThis.fetch = async (...call) => sleep(250, await realFetch(...call));
 
   let towns = 0;
   const property = fc.asyncProperty(fc.array(step, { minLength: 25, maxLength: 35 }), async (steps) => {
     const origin = { lat: NASHVILLE.lat, lng: NASHVILLE.lng - towns++ };
     const scene = await setScene(cast, origin);
     const { result, unmount } = await runLive(me, () => useLiveFeed(scene.filters, () => undefined), origin);
+    scene.feed = result;
     for (const [name, pick, n] of steps) await STEPS[name](scene, scene.shows[pick % scene.shows.length], n);
-
-    await comeBack();
-    const fresh = (await me.get('/shows', { ...scene.filters, limit: 100 })).body.shows;
-    await until(async () => {
-      changeListing(scene.filters, withWaitingMerged);
-      await loadNextPage(scene.filters);
-      expect(withoutDistance(result.current.listing.shows)).toEqual(withoutDistance(fresh));
-    });
+    await expectFresh(scene, { toTheEnd: true });
     unmount();
   });
   await fc.assert(property, {
-    seed: Number(process.env.SEED ?? 312),
-    numRuns: Number(process.env.RUNS ?? 8),
+    seed: 312,
+    numRuns: 6,
     endOnFailure: true,
     unbiased: true,
   });
-}, 900_000);
+});
 
 test('the feed asks the server again when the night turns', async () => {
   const fan = await signUp(await startServer());

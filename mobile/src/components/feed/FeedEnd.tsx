@@ -7,11 +7,12 @@ import { CardSkeletons } from './CardSkeletons';
 interface Props {
   /** Undefined while the list shows only what the phone has kept. */
   listing: Listing | undefined;
+  isLoading: boolean;
   error: unknown;
   onRetry: () => unknown;
 }
 
-export function FeedEnd({ listing, error, onRetry }: Props) {
+export function FeedEnd({ listing, isLoading, error, onRetry }: Props) {
   if (listing?.next === null) {
     return (
       <Text variant="caption" className="px-5 pt-5 text-center">
@@ -19,7 +20,8 @@ export function FeedEnd({ listing, error, onRetry }: Props) {
       </Text>
     );
   }
-  if (!error) return <CardSkeletons count={1} />;
+  if (isLoading) return <CardSkeletons count={1} />;
+  if (!error) return null;
   return (
     <Callout
       tone="muted"

@@ -8,7 +8,7 @@ import { refreshWidening } from '@/api/feedQueries';
 import { FailedState, showFailure, useBottomClearance, usePalette } from '@/design-system';
 import type { FeedRow } from '@/feed/rows';
 import { useFeedPaging } from '@/hooks/useFeedPaging';
-import { type FeedListHandle, useFeedRows } from '@/hooks/useFeedRows';
+import { CAN_GLIDE, type FeedListHandle, useFeedRows } from '@/hooks/useFeedRows';
 import { useGoToNewShows } from '@/hooks/useGoToNewShows';
 import { reconnectNow } from '@/live';
 import { CardSkeletons } from './CardSkeletons';
@@ -23,7 +23,8 @@ const kindOf = (row: FeedRow) => row.kind;
 export function FeedList({ filters, header }: { filters: FeedFilters; header?: ReactElement }) {
   const [list, setList] = useState<FeedListHandle | null>(null);
   const [isUnfolded, setIsUnfolded] = useState(false);
-  useScrollToTop(useMemo(() => ({ current: list }), [list]));
+  const scrollToTop = useCallback(() => list?.scrollToTop({ animated: CAN_GLIDE }), [list]);
+  useScrollToTop(useMemo(() => ({ current: { scrollToTop } }), [scrollToTop]));
 
   const refreshing = useMutation({
     mutationFn: (reload: () => Promise<unknown>) => Promise.all([reload(), refreshWidening()]),
@@ -39,7 +40,7 @@ export function FeedList({ filters, header }: { filters: FeedFilters; header?: R
 
   function refresh() {
     reconnectNow();
-    if (Platform.OS === 'web') list?.scrollToTop();
+    if (Platform.OS === 'web') scrollToTop();
     refreshing.mutate(() => refetch({ throwOnError: true }));
   }
 
@@ -83,7 +84,13 @@ export function FeedList({ filters, header }: { filters: FeedFilters; header?: R
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingBottom: clearance }}
         ListHeaderComponent={header}
-        ListFooterComponent={rows.length > 0 ? <FeedEnd listing={listing} {...ending} /> : withoutRows()}
+        ListFooterComponent={
+          rows.length > 0 ? (
+            <FeedEnd listing={listing} isLoading={listing ? paging.isPending : !error} {...ending} />
+          ) : (
+            withoutRows()
+          )
+        }
         refreshControl={
           <RefreshControl
             refreshing={refreshing.isPending}

@@ -59,7 +59,7 @@ function ReconnectingNote() {
     const timer = setTimeout(() => setIsDue(true), PATIENCE_MS);
     return () => clearTimeout(timer);
   }, []);
-  return isDue ? <Badge label="Reconnecting…" tone="muted" className="my-auto" /> : null;
+  return isDue ? <Badge label="Reconnecting…" tone="muted" /> : null;
 }
 
 /** Floats at the empty end of the night's heading, where it covers no card and moves none. */
@@ -67,10 +67,17 @@ export function FeedSignals(props: Props) {
   const isOnline = useIsOnline();
   const isStreamDown = useLiveStore((state) => state.status === 'reconnecting');
   const isOutOfTouch = isOnline && (isStreamDown || !props.isUpToDate);
+  const hasBanner = props.newCount > 0;
   return (
-    <View aria-live="polite" className="absolute right-5 top-0.5 min-h-11 flex-row items-center gap-1">
-      {isOutOfTouch && <ReconnectingNote />}
-      {props.newCount > 0 ? <NewShowsBanner {...props} /> : <RefreshButton {...props} />}
+    <View
+      aria-live="polite"
+      className={joinClasses(
+        'absolute right-5 top-1 gap-1',
+        hasBanner ? 'items-end' : 'min-h-11 flex-row-reverse items-center',
+      )}
+    >
+      {hasBanner ? <NewShowsBanner {...props} /> : <RefreshButton {...props} />}
+      <View>{isOutOfTouch && <ReconnectingNote />}</View>
     </View>
   );
 }

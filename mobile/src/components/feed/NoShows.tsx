@@ -38,7 +38,7 @@ const POSTER_INVITATION: Help = {
   action: { label: 'Post a show', onPress: () => router.navigate('/post') },
 };
 const FAN_INVITATION: Help = {
-  message: `Nothing is listed within ${FARTHEST} yet. In a band, or running a venue? You could post the first show.`,
+  message: `Nothing is listed within ${FARTHEST} yet. In a band, or running a venue? Put up the first flyer.`,
   action: { label: 'Become a band or venue', onPress: () => router.navigate('/settings') },
 };
 

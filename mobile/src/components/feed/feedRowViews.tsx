@@ -1,11 +1,12 @@
 import { type Coordinates, haversineKm } from '@contract/geo';
 import type { Show } from '@contract/shows';
+import { countWords } from '@contract/showWords';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon, joinClasses, PRESSED, Text } from '@/design-system';
 import type { FeedRow } from '@/feed/rows';
 import { openShow } from '@/utils/openShow';
-import { sayDay, sayNight, sayWhen } from '@/utils/readerWords';
+import { sayNight, sayWhen } from '@/utils/readerWords';
 import { CARD_BOX, ShowCard } from './ShowCard';
 import { SmallFlyer } from './SmallFlyer';
 
@@ -14,15 +15,9 @@ const FLYERS_ON_FOLD = 3;
 type RowOf<Kind> = { row: Extract<FeedRow, { kind: Kind }> };
 
 export function NightHeading({ row: { night, tonight }, isStuck }: RowOf<'heading'> & { isStuck: boolean }) {
-  const title = night === 'onNow' ? 'On now' : sayNight(night, tonight);
   return (
-    <View aria-hidden={isStuck} className="flex-row items-baseline gap-2.5 bg-page px-5 pb-1.5 pt-3">
-      <Text variant="section">{title}</Text>
-      {night !== 'onNow' && title !== sayDay(night) && (
-        <Text variant="label" weight="regular" tone="muted">
-          {sayDay(night)}
-        </Text>
-      )}
+    <View aria-hidden={isStuck} className="bg-page px-5 pb-1.5 pt-3">
+      <Text variant="section">{night === 'onNow' ? 'On now' : sayNight(night, tonight)}</Text>
     </View>
   );
 }
@@ -49,7 +44,10 @@ export function OnNowFold({
   row: { shows, hasMore, isOpen },
   onPress,
 }: RowOf<'fold'> & { onPress: () => void }) {
-  const latest = shows.slice(-FLYERS_ON_FOLD).reverse();
+  const playing = shows.filter(({ status }) => status !== 'cancelled');
+  const cancelledCount = shows.length - playing.length;
+  const count = hasMore ? `${playing.length}+ shows` : countWords(playing.length, 'show');
+  const latest = playing.slice(-FLYERS_ON_FOLD).reverse();
   return (
     <Pressable
       role="button"
@@ -64,7 +62,7 @@ export function OnNowFold({
       </View>
       <View className="flex-1 gap-0.5">
         <Text variant="row" weight="semibold">
-          {`${shows.length}${hasMore ? '+' : ''} shows on now`}
+          {`${count} on now${cancelledCount > 0 ? `, ${cancelledCount} cancelled` : ''}`}
         </Text>
         <Text variant="label" weight="regular" tone="muted" numberOfLines={1}>
           {[...new Set(latest.map(({ venueName }) => venueName))].join(', ')}
