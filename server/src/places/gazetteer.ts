@@ -41,7 +41,10 @@ export async function fillGazetteer(
 function openBundledFile() {
   const path = builtFile('gazetteer.sqlite');
   if (!existsSync(path)) throw new Error('The gazetteer has not been built; run "npm run build"');
-  return new Database(path, { readonly: true });
+  const file = new Database(path, { readonly: true });
+  // The system caches the file for every process, so 2 MB of the server's own memory is enough.
+  file.pragma('cache_size = -2000');
+  return file;
 }
 
 export function openGazetteer({ fixedPlaces }: { fixedPlaces: boolean }): Gazetteer {

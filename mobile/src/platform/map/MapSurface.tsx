@@ -96,16 +96,13 @@ function NativeMap({ usesGoogle, ...props }: MapSurfaceProps & { usesGoogle: boo
   );
 }
 
-/** Google's SDK ends the app if it has no key. iOS then has its own map, and Expo Go on Android brings a key. */
+/** Google's SDK ends the app if it has no key. iOS then has its own map, and Expo Go always uses the phone's own. */
 export function MapSurface(props: MapSurfaceProps) {
   const keys: Partial<Record<string, boolean>> | undefined = Constants.expoConfig?.extra?.hasMapsKey;
   const hasKey = Boolean(keys?.[Platform.OS]);
-  if (
-    hasKey ||
-    Platform.OS === 'ios' ||
-    Constants.executionEnvironment === ExecutionEnvironment.StoreClient
-  ) {
-    return <NativeMap {...props} usesGoogle={hasKey} />;
+  const isExpoGo = Constants.executionEnvironment === ExecutionEnvironment.StoreClient;
+  if (hasKey || isExpoGo || Platform.OS === 'ios') {
+    return <NativeMap {...props} usesGoogle={hasKey && !isExpoGo} />;
   }
   return (
     <View className="absolute inset-0 items-center justify-center gap-1 bg-chip px-8">

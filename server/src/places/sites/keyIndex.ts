@@ -56,7 +56,7 @@ export function keySearchOf(table: 'siteKeys' | 'venueKeys') {
       .orderBy('key');
 
   const anywhere = prepared((db, bind: Bind<{ prefix: string }>) =>
-    withPrefix(db, bind).select('id').limit(sql.lit(MOST_FOUND)),
+    withPrefix(db, bind).select(['id', 'key']).limit(sql.lit(MOST_FOUND)),
   );
 
   const nearest = prepared((db, bind: Bind<NearSearch>) => {
@@ -81,21 +81,29 @@ export function keySearchOf(table: 'siteKeys' | 'venueKeys') {
       .limit(sql.lit(MOST_FOUND));
   });
 
-  async function idsUnder(db: Db, prefix: string, points: Coordinates[]) {
-    const rows = await anywhere(db, { prefix });
+  async function rowsUnder(db: Db, prefix: string, points: Coordinates[]) {
+    const rows: { id: string }[] = await anywhere(db, { prefix });
     for (const { lat, lng } of rows.length < MOST_FOUND ? [] : points) {
       rows.push(...(await nearest(db, { prefix, lat, lng })));
     }
-    return rows.map((row) => row.id);
+    return rows;
   }
 
   return async (db: Db, words: string[], points: Coordinates[]): Promise<string[]> => {
+    // Most first words begin few keys. Those then answer for every longer run, which saves trips to the database.
+    const firstKey = keyOfWords(words.slice(0, -1)).replace(/ .*/, ' ');
+    const sameStart = firstKey ? await anywhere(db, { prefix: firstKey }) : undefined;
+    const lookUp = (prefix: string) =>
+      sameStart && sameStart.length < MOST_FOUND
+        ? sameStart.filter(({ key }) => key.startsWith(prefix))
+        : rowsUnder(db, prefix, points);
+
     const ids: string[] = [];
     for (let length = Math.min(words.length, WORDS_A_KEY); length > 0; length--) {
       const run = words.slice(0, length);
       const isUnfinished = length === words.length;
       for (const prefix of isUnfinished ? keyPrefixes(run) : [keyOfWords(run)].filter(Boolean)) {
-        ids.push(...(await idsUnder(db, prefix, points)));
+        ids.push(...(await lookUp(prefix)).map(({ id }) => id));
       }
       // "main st a" may be Main Street Arts, but also Main Street in Athens.
       if (ids.length > 0 && (!isUnfinished || length <= 2)) break;
