@@ -47,6 +47,8 @@ export function MoveSheet({ show, onClose }: { show: Show; onClose: () => void }
       },
     });
 
+  const leave = () => change.isPending || onClose();
+
   const footer = (
     <>
       {hasChosen && <RetimingWarning show={show} {...plannedOn(chosen, show)} />}
@@ -60,7 +62,7 @@ export function MoveSheet({ show, onClose }: { show: Show; onClose: () => void }
     </>
   );
   return (
-    <Sheet isOpen isTall title="Move to another date" subtitle={show.title} onClose={onClose} footer={footer}>
+    <Sheet isOpen isTall title="Move to another date" subtitle={show.title} onClose={leave} footer={footer}>
       <MonthBar {...pages} />
       {pages.error && !pages.shows ? (
         <FailedState error={pages.error} onRetry={pages.refetch} />

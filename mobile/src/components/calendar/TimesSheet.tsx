@@ -7,14 +7,17 @@ import { useShowChange } from '@/api/calendarQueries';
 import { describeFailure, hasFailureCode } from '@/api/failures';
 import { TimeField } from '@/components/fields/dateFields';
 import { Button, Callout, Sheet, showToast } from '@/design-system';
+import { askToDiscard } from '@/hooks/useLeaveGuard';
 import { entriesOf } from '@/posting/entries';
+import { isSame } from '@/posting/requests';
 import { timesOf } from '@/posting/times';
 import { sayDay } from '@/utils/readerWords';
 import { RetimingWarning } from './OverlapWarning';
 import { useScopeQuestion } from './ScopeSheet';
 
 export function TimesSheet({ show, onClose }: { show: Show; onClose: () => void }) {
-  const [entries, setEntries] = useState(() => ({ ...entriesOf(show), start: clockOf(show.startsAtLocal) }));
+  const [opened] = useState(() => ({ ...entriesOf(show), start: clockOf(show.startsAtLocal) }));
+  const [entries, setEntries] = useState(opened);
   const { askScope, scopeSheet } = useScopeQuestion();
   const change = useShowChange();
   const times = timesOf({ ...entries, day: dayOf(wallTimeOnNight(show.night, entries.start)) });
@@ -31,6 +34,10 @@ export function TimesSheet({ show, onClose }: { show: Show; onClose: () => void 
         showToast('Times saved');
       },
     });
+  }
+
+  async function leave() {
+    if (!change.isPending && (isSame(opened, entries) || (await askToDiscard()))) onClose();
   }
 
   const optional = (name: 'doors' | 'end') => ({
@@ -56,7 +63,7 @@ export function TimesSheet({ show, onClose }: { show: Show; onClose: () => void 
       isOpen
       title="Change times"
       subtitle={`${sayDay(show.night)} · ${show.title}`}
-      onClose={onClose}
+      onClose={leave}
       footer={footer}
     >
       <TimeField label="Doors (optional)" error={refused?.doorsAt} {...optional('doors')} />

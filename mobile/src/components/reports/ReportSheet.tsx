@@ -35,7 +35,7 @@ function ReportSheet({
     showToast('Report sent. A moderator will review it');
   });
   const leave = async () => {
-    if (!form.getValues('note')?.trim() || (await askToDiscard())) onClose();
+    if (!isBusy && (!form.getValues('note')?.trim() || (await askToDiscard()))) onClose();
   };
   const footer = (
     <>
