@@ -3,6 +3,7 @@ import { type Href, router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useRequests } from '@/api/calendarQueries';
+import { LinkedCalendarNews } from '@/components/imports/LinkedCalendar';
 import { ListRow, Page, RoundButton, Sheet } from '@/design-system';
 import { useMe } from '@/store/sessionStore';
 import { MonthView } from './MonthView';
@@ -54,6 +55,7 @@ export function CalendarScreen({ linkedMonth }: { linkedMonth?: string }) {
   return (
     <Page title="Calendar" actions={actions}>
       <SetupInvitation />
+      <LinkedCalendarNews />
       <MonthView pages={pages} />
       <Sheet isOpen={sheet === 'tools'} title="Calendar tools" onClose={close}>
         <View>
