@@ -2,7 +2,7 @@ import type { Lettering } from '@contract/lettering';
 import type { Media } from '@contract/media';
 import { queryOptions } from '@tanstack/react-query';
 import { create } from 'zustand';
-import { fileOf } from '@/platform/pickMedia';
+import { fileOf, uploadFailureOf } from '@/platform/pickMedia';
 import { letterFlyer, uploadMedia } from './mediaCalls';
 
 // These are queries so that a tile and the Publish button share one call, which stops when its tile goes.
@@ -20,7 +20,9 @@ export const uploadQuery = ({ url }: Media) =>
     queryFn: ({ signal }) => {
       const onProgress = (fraction: number) => useUploadProgress.setState({ [url]: fraction });
       onProgress(0);
-      return uploadMedia(fileOf(url), { signal, onProgress });
+      return uploadMedia(fileOf(url), { signal, onProgress }).catch((error: unknown) => {
+        throw uploadFailureOf(url, error);
+      });
     },
     ...ONCE,
   });

@@ -1,8 +1,8 @@
 import { lengthProblem, type Media, sizeProblem } from '@contract/media';
 import { type ImagePickerAsset, launchImageLibraryAsync, VideoExportPreset } from 'expo-image-picker';
-import { RequestFailure } from '@/api/failures';
+import { hasFailureCode, RequestFailure } from '@/api/failures';
 import type { LocalFile } from './appendFile';
-import { readAsset } from './readAsset';
+import { isAssetGone, readAsset } from './readAsset';
 
 /** The server judges media by its bytes, so a name and a type need say nothing. */
 export const fileOf = (uri: string): LocalFile => ({
@@ -17,6 +17,12 @@ const unfit = (message: string) => new RequestFailure(422, 'unfit_file', message
 function unreadable(): never {
   throw unfit('That file could not be opened. Choose another.');
 }
+
+/** A phone reports a missing file as a network failure, which no retry would mend. */
+export const uploadFailureOf = (uri: string, error: unknown): unknown =>
+  hasFailureCode(error, 'unreachable') && isAssetGone(uri)
+    ? unfit('That file is no longer on this phone. Choose it again.')
+    : error;
 
 async function prepare(asset: ImagePickerAsset, kind: Media['kind']): Promise<LocalFile> {
   if ((asset.type === 'video') !== (kind === 'video'))

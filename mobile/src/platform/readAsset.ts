@@ -1,4 +1,5 @@
 import { MEDIA_LIMITS } from '@contract/media';
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { ImagePickerAsset } from 'expo-image-picker';
 
@@ -26,3 +27,6 @@ export async function readAsset({ type, uri, fileSize, duration }: ImagePickerAs
     ? { uri, bytes: fileSize, seconds: (duration ?? 0) / 1000 }
     : { uri: await asJpeg(uri) };
 }
+
+/** A picked file is a copy in the cache, which the system may empty while a draft waits. */
+export const isAssetGone = (uri: string): boolean => !new File(uri).exists;

@@ -5,3 +5,5 @@ import type { ReadAsset } from './readAsset';
 export const readAsset = ({ uri, fileSize, duration }: ImagePickerAsset): Promise<ReadAsset> =>
   // A recording made in a browser claims to be endless; the server measures it.
   Promise.resolve({ uri, bytes: fileSize, seconds: duration && Number.isFinite(duration) ? duration : 0 });
+
+export const isAssetGone = (): boolean => false;

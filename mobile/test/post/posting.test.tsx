@@ -1,8 +1,22 @@
+import { rmSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import { shiftDay } from '@contract/time';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { solidPng } from '../../../server/test/support/png';
-import { fill, launchApp, NASHVILLE, offerFile, press, setOnline, signUp, startServer } from '../support/app';
+import {
+  device,
+  fill,
+  launchApp,
+  NASHVILLE,
+  offerFile,
+  press,
+  setOnline,
+  signUp,
+  startServer,
+} from '../support/app';
 import { pickClock, pickDay } from './pickers';
 
 const TOMORROW = shiftDay(new Date().toLocaleDateString('en-CA', { timeZone: 'America/Chicago' }), 1);
@@ -76,6 +90,52 @@ test('a video that is too long is refused before it is sent, and nothing is publ
   await screen.findByText('This video is 75 seconds long, and the limit is 60 seconds');
   await setOnline(false);
   await screen.findByRole('button', { name: 'Needs connection', disabled: true });
+});
+
+test('Publish waits for a file that the phone is still converting', async () => {
+  await launchApp({ as: band, at: '/post' });
+  await fillEssentials();
+  offerFile('IMG_2.HEIC', solidPng(), { type: 'image' });
+  const picked = await launchImageLibraryAsync();
+  let finish;
+  launchImageLibraryAsync.mockReturnValueOnce(new Promise((resolve) => (finish = resolve)));
+
+  await press('Add images');
+  await screen.findByRole('button', { name: 'Preparing your file…', disabled: true });
+  expect(screen.getByRole('button', { name: 'Add a video' })).toBeDisabled();
+  await act(async () => finish(picked));
+  await press('Publish');
+  await screen.findByText('Published');
+  expect(await listed()).toMatchObject([{ media: [{ kind: 'image' }] }]);
+});
+
+test('a draft’s flyer that the system has since cleared away is asked for again', async () => {
+  await launchApp({ as: band, at: '/post' });
+  await setOnline(false);
+  offerFile('IMG_1.HEIC', solidPng(), { type: 'image' });
+  const [{ uri }] = device.picked;
+  await press('Add flyer');
+  await screen.findByText('Could not upload the flyer');
+
+  rmSync(fileURLToPath(uri));
+  await setOnline(true);
+  await launchApp({ at: '/post' });
+  await screen.findByText('That file is no longer on this phone. Choose it again.');
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
+test('suggested accounts are scrolled clear of the keyboard, and the page stays put without one', async () => {
+  await signUp(server, 'band', { displayName: 'Night Bus' });
+  await launchApp({ as: band, at: '/post' });
+  await fill('Add an act', 'nig');
+  const suggestion = await screen.findByLabelText('Tag Night Bus');
+  View.prototype.measureLayout.mockImplementationOnce((_form, report) => report(0, 900));
+
+  fireEvent(suggestion, 'layout');
+  expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+  fireEvent(suggestion, 'layout');
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 900 });
 });
 
 test('an unfinished post survives a restart, and posting an earlier show again', async () => {

@@ -6,12 +6,12 @@ import { useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 import { describeFailure } from '@/api/failures';
 import { isUploaded, letteredFlyerQuery } from '@/api/mediaQueries';
-import { Button, FieldFrame, FormFailure, showFailure, Text } from '@/design-system';
+import { Button, FieldFrame, FormFailure, Text } from '@/design-system';
 import { useDebounced } from '@/hooks/useDebounced';
 import type { Entries } from '@/posting/entries';
-import { pickForShow } from '@/posting/pictures';
 import { Entry, useChangeEntries, useEntries } from './Entry';
 import { AddTile, PictureTile, Upload } from './PictureTile';
+import { usePicking } from './usePicking';
 
 const FLYER_TILE = 'h-[140px] w-28';
 const TITLE_PAUSE_MS = 700;
@@ -45,9 +45,7 @@ export function FlyerField() {
   const form = useFormContext<Entries>();
   const { flyer, look } = useEntries(({ flyer, look }) => ({ flyer, look }));
   const change = useChangeEntries();
-
-  const choosePhoto = () =>
-    pickForShow('image').then(([photo]) => photo && change({ flyer: photo, look: null }), showFailure);
+  const picking = usePicking('image', ([photo]) => photo && change({ flyer: photo, look: null }));
 
   async function letter() {
     if (!(await form.trigger('title', { shouldFocus: true }))) return;
@@ -66,7 +64,7 @@ export function FlyerField() {
                 label="Add flyer"
                 icon="image"
                 hasError={Boolean(error)}
-                onPress={choosePhoto}
+                {...picking}
                 className={FLYER_TILE}
               />
             )}
@@ -76,7 +74,7 @@ export function FlyerField() {
                   label={flyer.lettered ? 'Use a photo' : 'Change photo'}
                   variant="secondary"
                   size="compact"
-                  onPress={choosePhoto}
+                  {...picking}
                 />
               ) : (
                 <Text variant="label" weight="regular">

@@ -2,10 +2,10 @@ import { type Media, MEDIA_LIMITS } from '@contract/media';
 import { SHOW_LIMITS } from '@contract/showInput';
 import { View } from 'react-native';
 import { isUploaded } from '@/api/mediaQueries';
-import { FieldFrame, RoundButton, showFailure } from '@/design-system';
-import { pickForShow } from '@/posting/pictures';
+import { FieldFrame, RoundButton } from '@/design-system';
 import { Entry, useChangeEntries, useEntries } from './Entry';
 import { AddTile, PictureTile, Upload } from './PictureTile';
+import { usePicking } from './usePicking';
 
 const TILE = 'h-[108px] w-[108px]';
 const HINT = `Up to ${SHOW_LIMITS.extraImages} more images, or one video of up to ${MEDIA_LIMITS.seconds} seconds.`;
@@ -18,11 +18,9 @@ export function GalleryField() {
   const change = useChangeEntries();
   const room = gallery[0]?.kind === 'video' ? 0 : SHOW_LIMITS.extraImages - gallery.length;
 
-  const add = (kind: Media['kind'], atMost: number) =>
-    pickForShow(kind, atMost).then(
-      (picked) => change(({ media }) => ({ media: [...media, ...picked] })),
-      showFailure,
-    );
+  const add = (picked: Media[]) => change(({ media }) => ({ media: [...media, ...picked] }));
+  const images = usePicking('image', add, room);
+  const video = usePicking('video', add);
 
   return (
     <Entry name="media">
@@ -45,12 +43,8 @@ export function GalleryField() {
                 />
               </View>
             ))}
-            {room > 0 && (
-              <AddTile label="Add images" icon="image" onPress={() => add('image', room)} className={TILE} />
-            )}
-            {gallery.length === 0 && (
-              <AddTile label="Add a video" icon="video" onPress={() => add('video', 1)} className={TILE} />
-            )}
+            {room > 0 && <AddTile label="Add images" icon="image" {...images} className={TILE} />}
+            {gallery.length === 0 && <AddTile label="Add a video" icon="video" {...video} className={TILE} />}
           </View>
           {gallery.map(
             (media, position) =>

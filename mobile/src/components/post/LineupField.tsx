@@ -52,39 +52,40 @@ export function LineupField() {
           <>
             <Bill acts={lineup} onChange={(acts) => change({ lineup: acts })} />
             {error && <Callout tone="danger" message={error} />}
-            <TextEntry
-              name="typedAct"
-              label="Add an act"
-              placeholder="Find a band, or type any name"
-              autoCapitalize="words"
-              autoCorrect={false}
-              submitBehavior="submit"
-              onSubmitEditing={addTyped}
-              trailing={
-                typedAct.trim() !== '' && (
-                  <RoundButton
-                    icon="plus"
-                    label="Add to the line-up"
-                    variant="bare"
-                    tone="accent"
-                    className="-mr-3"
-                    onPress={addTyped}
-                  />
-                )
+            <AccountSuggestions
+              text={typedAct}
+              accountType="band"
+              verb="Tag"
+              chosenIds={lineup.map(({ userId }) => userId)}
+              onPick={(band) =>
+                change({ lineup: [...lineup, { name: band.displayName, userId: band.id }], typedAct: '' })
               }
-            />
+            >
+              <TextEntry
+                name="typedAct"
+                label="Add an act"
+                placeholder="Find a band, or type any name"
+                autoCapitalize="words"
+                autoCorrect={false}
+                submitBehavior="submit"
+                onSubmitEditing={addTyped}
+                trailing={
+                  typedAct.trim() !== '' && (
+                    <RoundButton
+                      icon="plus"
+                      label="Add to the line-up"
+                      variant="bare"
+                      tone="accent"
+                      className="-mr-3"
+                      onPress={addTyped}
+                    />
+                  )
+                }
+              />
+            </AccountSuggestions>
           </>
         )}
       </Entry>
-      <AccountSuggestions
-        text={typedAct}
-        accountType="band"
-        verb="Tag"
-        chosenIds={lineup.map(({ userId }) => userId)}
-        onPick={(band) =>
-          change({ lineup: [...lineup, { name: band.displayName, userId: band.id }], typedAct: '' })
-        }
-      />
     </Section>
   );
 }

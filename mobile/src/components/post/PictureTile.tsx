@@ -13,6 +13,7 @@ import {
   type NextStep,
   PRESSED,
   ProgressBar,
+  Spinner,
   Text,
 } from '@/design-system';
 import { useChangeEntries } from './Entry';
@@ -42,24 +43,29 @@ export function PictureTile({ media, label, className }: { media: Media; label: 
 interface AddProps extends NextStep {
   icon: IconName;
   hasError?: boolean;
+  isBusy: boolean;
+  disabled: boolean;
   className: string;
 }
 
-export function AddTile({ label, icon, hasError, onPress, className }: AddProps) {
+export function AddTile({ label, icon, hasError, isBusy, disabled, onPress, className }: AddProps) {
   return (
     <Pressable
       role="button"
       aria-label={label}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
       onPress={() => onPress()}
       className={joinClasses(
         TILE,
         'border border-dashed bg-raised px-1',
         hasError ? 'border-danger' : 'border-outline',
         PRESSED,
+        disabled && 'opacity-40',
         className,
       )}
     >
-      <Icon name={icon} size={22} tone="accent" />
+      {isBusy ? <Spinner /> : <Icon name={icon} size={22} tone="accent" />}
       <Text variant="label" tone="ink" className="text-center">
         {label}
       </Text>

@@ -13,6 +13,7 @@ import { AboutFields, TicketFields } from './extraFields';
 import { FlyerField } from './FlyerField';
 import { LineupField } from './LineupField';
 import { RepeatFields } from './RepeatFields';
+import { useIsPicking } from './usePicking';
 import type { useShowForm } from './useShowForm';
 import { WhenFields } from './WhenFields';
 import { WhereFields } from './WhereFields';
@@ -52,20 +53,21 @@ interface Props extends ReturnType<typeof useShowForm> {
 
 export function ShowForm({ form, submit, isBusy, failure, show, subtitle, children }: Props) {
   const isOnline = useIsOnline();
+  const isPicking = useIsPicking();
   const page = useRef<ScrollView>(null);
   const fields = useRef<View>(null);
   const scrollTo = (field: View) => {
     if (fields.current) field.measureLayout(fields.current, (_x, y) => page.current?.scrollTo({ y }));
   };
 
-  const action = show ? 'Save' : 'Publish';
+  const action = isPicking ? 'Preparing your file…' : show ? 'Save' : 'Publish';
   const footer = (
     <>
       <FormFailure {...failure} />
       <Button
         label={isOnline ? action : 'Needs connection'}
         disabled={!isOnline}
-        isBusy={isBusy}
+        isBusy={isBusy || isPicking}
         onPress={submit}
       />
     </>

@@ -39,20 +39,21 @@ export function WhereFields() {
 
   return (
     <Section title="Where">
-      <TextEntry
-        name="venueName"
-        label="Venue name"
-        autoCapitalize="words"
-        autoCorrect={false}
-        onChangeText={setTypedName}
-      />
       <AccountSuggestions
         text={typedName}
         accountType="venue"
         verb="Play at"
         chosenIds={[venueId]}
         onPick={pickVenue}
-      />
+      >
+        <TextEntry
+          name="venueName"
+          label="Venue name"
+          autoCapitalize="words"
+          autoCorrect={false}
+          onChangeText={setTypedName}
+        />
+      </AccountSuggestions>
       <Entry name="place">
         {(error) => (
           <AddressField
