@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { BackHandler, View } from 'react-native';
 import { WebView } from 'react-native-webview';
@@ -13,14 +14,17 @@ const COVER = 'absolute inset-0 items-center justify-center bg-page';
 export function WebPage({ url, onNavigate }: WebPageProps) {
   const view = useRef<WebView>(null);
   const [hasHistory, setHasHistory] = useState(false);
+  // A tapped notification can open another screen over this one.
+  const takesBack = useIsFocused() && hasHistory;
 
   useEffect(() => {
+    if (!takesBack) return undefined;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (hasHistory) view.current?.goBack();
-      return hasHistory;
+      view.current?.goBack();
+      return true;
     });
     return () => back.remove();
-  }, [hasHistory]);
+  }, [takesBack]);
 
   return (
     <WebView

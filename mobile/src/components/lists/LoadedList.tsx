@@ -70,7 +70,15 @@ export function LoadedList<Item>({ source, blank, skeleton = ROW_SKELETONS, onPu
       onEndReached={() => source.hasNextPage && source.fetchNextPage?.()}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={<RefreshControl refreshing={isPulled} onRefresh={pull} tintColor={palette.accentInk} />}
+      refreshControl={
+        <RefreshControl
+          refreshing={isPulled}
+          onRefresh={pull}
+          tintColor={palette.accentInk}
+          colors={[palette.accentInk]}
+          progressBackgroundColor={palette.raised}
+        />
+      }
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: clearance }}
     />
   );
