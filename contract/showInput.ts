@@ -19,6 +19,9 @@ export const SHOW_LIMITS = {
 
 const requiredChoice = (message: string) => z.string(message).trim().min(1, message).max(500, message);
 
+const optionalTimeField = (label: string) =>
+  blankAsNull(textField(label, 0, 40)).pipe(timeField(label).nullable());
+
 const actInputSchema = z
   .object({ name: textField('A name on the line-up', 1, SHOW_LIMITS.actName), userId: idField.nullable() })
   .partial()
@@ -33,10 +36,12 @@ const essentialsSchema = z.object({
 });
 
 const extrasSchema = z.object({
-  endsAt: timeField('End').nullable(),
-  doorsAt: timeField('Doors').nullable(),
+  endsAt: optionalTimeField('End'),
+  doorsAt: optionalTimeField('Doors'),
   ticketUrl: httpsUrlField('Ticket link'),
-  description: textField('Description', 0, SHOW_LIMITS.description),
+  description: textField('Description', 0, SHOW_LIMITS.description)
+    .nullable()
+    .transform((text) => text ?? ''),
   mediaUrls: z
     .array(requiredChoice('Upload the file first'))
     .max(SHOW_LIMITS.extraImages, `Add at most ${SHOW_LIMITS.extraImages} more images, or one video`),

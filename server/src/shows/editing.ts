@@ -1,13 +1,13 @@
 import { HOST_EDITS, roleIn } from '@contract/calendars';
 import { wallTimeOnNight } from '@contract/nights';
 import type { ShowEdit } from '@contract/showInput';
-import { clockOf } from '@contract/time';
+import { DAY_MS, clockOf } from '@contract/time';
 import type { Day } from '@contract/time';
 import type { Viewer } from '../accounts/sessions';
 import { saveListings, withConsent, withVenue } from '../calendars/venueLink';
 import { saveCorrections } from '../calendars/venueRequests';
 import type { Scope, Work } from '../context';
-import { conflict, forbidden } from '../http/failure';
+import { conflict, forbidden, invalid } from '../http/failure';
 import { carryEdit } from '../series/carrying';
 import { endSeries, replaceTemplate } from '../series/openSeries';
 import { keepAsOwn, partsChanged } from '../series/parts';
@@ -48,6 +48,9 @@ export async function editShow(
   checkEditable(before, viewer, edit);
   const isOwner = before.ownerId === viewer.id;
   const after = await withVenue(work, viewer, { before, after: await draftEdit(work, before, edit) }, edit);
+  if (!isOwner && Math.abs(after.startsAt - before.startsAt) >= DAY_MS) {
+    throw invalid({ startsAt: 'Only the account that posted a show can move it to another date' });
+  }
   const save = async (writes: ShowWrite[]) =>
     asSaved(
       before,

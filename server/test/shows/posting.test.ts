@@ -68,6 +68,12 @@ test('each invalid field is named, and no show is made', async () => {
   expect((await band.get('/shows', NASHVILLE)).body.shows).toEqual([]);
 });
 
+test('an optional field can be sent empty', async () => {
+  const band = await signUp(await startTestServer(), 'band');
+  const show = await band.postShow({ description: null, endsAt: '', ticketUrl: ' ', price: null });
+  expect(show).toMatchObject({ description: '', endsAt: null, ticketUrl: null, price: null });
+});
+
 test('a retry makes one show, and a second post of the same fields makes another', async () => {
   const band = await signUp(await startTestServer(), 'band');
   const body = await band.showFields();
