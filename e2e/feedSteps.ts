@@ -19,12 +19,17 @@ export async function topOf(card) {
   return top;
 }
 
-/** Scrolls as a reader does, until the card is in the middle of the screen. */
+const scrollBy = (page, distance) =>
+  page.getByTestId('feed').evaluate(async (feed, pixels) => {
+    feed.scrollTop += pixels;
+    for (let frame = 0; frame < 3; frame++) await new Promise(globalThis.requestAnimationFrame);
+  }, distance);
+
+/** Scrolls a little at a time, as a reader does, until the card is in the middle of the screen. */
 export async function scrollDownTo(page, title) {
   const card = cardOf(page, title);
-  await page.getByTestId('show-card').first().waitFor();
-  await page.mouse.move(160, 400);
-  await expect.poll(() => page.mouse.wheel(0, 400).then(() => card.count()), { intervals: [100] }).toBe(1);
-  await page.mouse.wheel(0, (await topOf(card)) - 450);
+  const isOnScreen = () => card.evaluateAll(([element]) => element?.getBoundingClientRect().top < 700);
+  await expect.poll(() => scrollBy(page, 400).then(isOnScreen), { intervals: [50] }).toBe(true);
+  await scrollBy(page, (await topOf(card)) - 450);
   return topOf(card);
 }
