@@ -1,8 +1,9 @@
+import { saveListings } from '../calendars/venueLink';
 import type { Work } from '../context';
 import { batchesOf } from '../db/batches';
 import { setMediaUses } from '../media/attachments';
 import { endSeries } from '../series/openSeries';
-import { findShows } from '../shows/queries';
+import { findShows, selectShows } from '../shows/queries';
 import { countRsvp, saveShows } from '../shows/save';
 import type { StoredShow } from '../shows/storedShow';
 import { recheckStreams } from './sessions';
@@ -17,16 +18,24 @@ async function* showsIn(work: Work, rows: { showId: string }[]): AsyncGenerator<
 }
 
 /** The names on a show stay as plain text; only the links to the account go. */
-const withoutAccount = (show: StoredShow, userId: string, now: number): StoredShow => ({
+const withoutAccount = (show: StoredShow, userId: string): StoredShow => ({
   ...show,
-  cancelled: show.cancelled || (show.ownerId === userId && show.startsAt > now),
   lineup: show.lineup.map((act) => (act.userId === userId ? { ...act, userId: null } : act)),
   ...(show.venueId === userId && { venueId: null, venueAccepted: false }),
 });
 
+async function cancelFutureShows(work: Work, ownerId: string) {
+  await endSeries(work, 'ownerId', ownerId);
+  const shows = await selectShows(work, (all) =>
+    all.where('ownerId', '=', ownerId).where('startsAt', '>', work.now()),
+  );
+  const cancellations = shows.map((before) => ({ before, after: { ...before, cancelled: true } }));
+  await saveListings(work, cancellations);
+}
+
 export async function deleteAccount(work: Work, userId: string): Promise<void> {
   const { db } = work;
-  const attended = await db.selectFrom('rsvps').select('showId').where('userId', '=', userId).execute();
+  const attended = await db.deleteFrom('rsvps').where('userId', '=', userId).returning('showId').execute();
   const linked = await db
     .selectFrom('showBands')
     .select('showId')
@@ -35,7 +44,7 @@ export async function deleteAccount(work: Work, userId: string): Promise<void> {
     .union(db.selectFrom('shows').select('id as showId').where('venueId', '=', userId))
     .execute();
 
-  await endSeries(work, 'ownerId', userId);
+  await cancelFutureShows(work, userId);
   // Sessions, RSVPs, saves, follows and all else that belongs to the account go with its row.
   await db.deleteFrom('users').where('id', '=', userId).execute();
   await setMediaUses(work, [{ holderId: userId, urls: [] }]);
@@ -45,7 +54,7 @@ export async function deleteAccount(work: Work, userId: string): Promise<void> {
     for (const show of shows) await countRsvp(work, show, -1);
   }
   for await (const shows of showsIn(work, linked)) {
-    const edits = shows.map((before) => ({ before, after: withoutAccount(before, userId, work.now()) }));
+    const edits = shows.map((before) => ({ before, after: withoutAccount(before, userId) }));
     await saveShows(work, edits);
   }
 }

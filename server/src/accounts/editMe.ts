@@ -5,6 +5,7 @@ import { invalid } from '../http/failure';
 import { findOwnMedia, setMediaUses } from '../media/attachments';
 import { createPin } from '../places/pins';
 import { requirePlace } from '../shows/placing';
+import { carryNewName } from '../shows/renaming';
 import type { UserRow } from './tables';
 import { requireUser, toMe, updateUser } from './users';
 
@@ -40,5 +41,10 @@ export async function editMe(
   }
   // Saying that one address is public says nothing of the next, which may be a home.
   if (user.place && changes.place !== undefined) changes.addressIsPublic ??= 0;
-  return toMe(await updateUser(work, user, changes));
+
+  const edited = await updateUser(work, user, changes);
+  if (edited.displayName !== user.displayName) {
+    await carryNewName(work, userId, user.displayName, edited.displayName);
+  }
+  return toMe(edited);
 }

@@ -94,6 +94,15 @@ test('deleting an account cancels its future shows, tells their attendees and wi
   expect((await signUp(server, 'fan', { email: band.email })).id).not.toBe(band.id);
 });
 
+test('a venue hears that a deleted band’s show is cancelled', async () => {
+  const server = await startTestServer();
+  const [venue, band] = [await signUp(server, 'venue'), await signUp(server, 'band')];
+  const show = await band.postShow({ venueId: venue.id });
+  await venue.put(`/me/calendar/${show.id}`);
+  await band.delete('/me');
+  expect((await venue.get('/me/notices')).text).toContain('A band cancelled');
+});
+
 test('a deleted venue leaves nothing but its shows, and its weekly night makes no more of them', async () => {
   const server = await startTestServer();
   const [venue, band] = [await signUp(server, 'venue'), await signUp(server, 'band')];
