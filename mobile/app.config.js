@@ -1,3 +1,4 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
 const typescript = require('tsx/cjs/api');
 const { version } = require('./package.json');
 
@@ -36,6 +37,13 @@ function googlePlugins(iosClientId) {
   ];
 }
 
+/** Reminders are local. The entitlement for remote push would only stop a free Apple team from signing. */
+const withoutRemotePush = (config) =>
+  withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
+
 module.exports = () => {
   const { env } = process;
   if (env.APP_BUILD === 'production' && !env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
@@ -68,6 +76,8 @@ module.exports = () => {
     },
     web: { output: 'single', favicon: './assets/favicon.png' },
     plugins: [
+      // The first plugin in this list has the last word.
+      withoutRemotePush,
       ['expo-router', { sitemap: false }],
       ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 120, backgroundColor: dark.page }],
       ['expo-notifications', { icon: './assets/notification-icon.png', color: dark.accent }],

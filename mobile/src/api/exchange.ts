@@ -34,16 +34,12 @@ export function withQuery(path: string, query: object = {}): string {
   return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
 }
 
-function bodyOf({ status, text, retryAfter }: Answer): unknown {
-  let body: unknown;
+function jsonIn(text: string): unknown {
   try {
-    body = text === '' ? undefined : JSON.parse(text);
+    return JSON.parse(text);
   } catch {
-    // A proxy's error page, or the sign-in page of a bar's Wi-Fi.
-    throw refusal(status, undefined, retryAfter);
+    return undefined;
   }
-  if (status >= 400) throw refusal(status, body, retryAfter);
-  return body;
 }
 
 /** What JSON calls and uploads share: the address, the session, the time-out and the failures. */
@@ -70,6 +66,7 @@ export async function exchange<Result>(
   if (signal?.aborted) abort();
   signal?.addEventListener('abort', abort);
 
+  const cutOff = () => unanswered(controller.signal.aborted ? 'timeout' : 'unreachable');
   let answer: Answer;
   try {
     answer = await send({
@@ -80,7 +77,7 @@ export async function exchange<Result>(
     });
   } catch (error) {
     if (signal?.aborted) throw error;
-    throw unanswered(controller.signal.aborted ? 'timeout' : 'unreachable');
+    throw cutOff();
   } finally {
     clearTimeout(timer);
     signal?.removeEventListener('abort', abort);
@@ -89,5 +86,10 @@ export async function exchange<Result>(
   // A late answer to an earlier session must not end the present one.
   if (answer.status === 401 && token && token === useSessionStore.getState().token)
     await endSession('expired');
-  return bodyOf(answer) as Result;
+
+  const body = jsonIn(answer.text);
+  if (answer.status >= 400) throw refusal(answer.status, body, answer.retryAfter);
+  // A Wi-Fi sign-in page, or half an answer: on Android, fetch hands over whatever arrived before the line dropped.
+  if (body === undefined && answer.status !== 204) throw cutOff();
+  return body as Result;
 }

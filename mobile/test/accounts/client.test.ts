@@ -35,7 +35,9 @@ test.each([
   [429, { 'retry-after': '1' }, '{}', 'Too many tries. Try again in 1 second.'],
   [429, { 'retry-after': '610' }, '{}', 'Too many tries. Try again in 11 minutes.'],
   [502, {}, '<h1>Bad Gateway</h1>', 'The server is not answering properly (502)'],
-  [200, {}, '<h1>Guest Wi-Fi</h1>', 'The server is not answering properly (200)'],
+  [200, {}, '<h1>Guest Wi-Fi</h1>', 'Could not reach the server'],
+  [200, {}, '{"token":"ab', 'Could not reach the server'],
+  [201, {}, '', 'Could not reach the server'],
 ])('a %i with %j and %s is explained', async (status, headers, body, message) => {
   await answerWith((_request, response) => response.writeHead(status, headers).end(body));
   await expect(callApi('GET', '/me')).rejects.toThrow(message);

@@ -1,19 +1,29 @@
-import type { Ref } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { CHIP_FILL, INPUT_TEXT, joinClasses } from '../recipes';
 import { usePalette } from '../theme';
 import { Icon } from './Icon';
 import { RoundButton } from './RoundButton';
 
+const WINDOW_OPENING_MS = 150;
+
 interface Props extends TextInputProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
-  ref?: Ref<TextInput>;
 }
 
-export function SearchField({ label, className, ...input }: Props) {
+export function SearchField({ label, className, autoFocus, ...input }: Props) {
   const palette = usePalette();
+  const field = useRef<TextInput>(null);
+  // Android raises no keyboard for a field that takes the focus while its sheet's window is still opening.
+  const focusesLater = autoFocus && Platform.OS === 'android';
+  useEffect(() => {
+    if (!focusesLater) return;
+    const timer = setTimeout(() => field.current?.focus(), WINDOW_OPENING_MS);
+    return () => clearTimeout(timer);
+  }, [focusesLater]);
+
   return (
     <View
       className={joinClasses(
@@ -24,6 +34,8 @@ export function SearchField({ label, className, ...input }: Props) {
     >
       <Icon name="search" size={18} tone="muted" />
       <TextInput
+        ref={field}
+        autoFocus={autoFocus && !focusesLater}
         role="searchbox"
         aria-label={label}
         placeholder={label}

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import {
   Animated,
   Easing,
@@ -51,11 +51,16 @@ function OpenSheet({ onClose, title, subtitle, footer, isTall, children }: Omit<
   const insets = useSafeAreaInsets();
   const [offset] = useState(() => new Animated.Value(RISE_DISTANCE));
   useEffect(() => settle(offset), [offset]);
+  // A sheet would not hear of a keyboard that was already up, and would open behind it.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
 
   const drag = useMemo(
     () =>
       PanResponder.create({
-        onMoveShouldSetPanResponder: (_, { dy }) => dy > 6,
+        // From the first touch, since Android's Modal keeps any touch that nothing inside it has claimed.
+        onStartShouldSetPanResponder: () => true,
         onPanResponderGrant: () => Keyboard.dismiss(),
         onPanResponderMove: (_, { dy }) => offset.setValue(Math.max(0, dy)),
         onPanResponderTerminate: () => settle(offset),
@@ -76,6 +81,7 @@ function OpenSheet({ onClose, title, subtitle, footer, isTall, children }: Omit<
             style={{ flexShrink: 1, flexGrow: isTall ? 1 : 0, transform: [{ translateY: offset }] }}
           >
             <View
+              collapsable={false}
               onAccessibilityEscape={onClose}
               className="w-full max-w-xl shrink grow self-center rounded-t-sheet border border-b-0 border-line bg-raised"
               style={{ paddingBottom: insets.bottom + 12 }}

@@ -4,8 +4,8 @@ import { usePalette } from '../theme';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 
-// Pale in both themes, since it overhangs its track. react-native-web has a separate prop for it when on.
-const THUMB = { thumbColor: PALETTES.light.raised, activeThumbColor: PALETTES.light.raised };
+// White in both themes, since it overhangs its track. react-native-web has a separate prop for it when on.
+const THUMB = { thumbColor: PALETTES.dark.ink, activeThumbColor: PALETTES.dark.ink };
 
 interface Props {
   title: string;
@@ -29,6 +29,7 @@ export function SwitchRow({ value, onChange, disabled, ...row }: Props) {
           disabled={disabled}
           trackColor={{ false: palette.outline, true: palette.accentInk }}
           ios_backgroundColor={palette.outline}
+          style={{ alignSelf: 'center' }}
           {...THUMB}
         />
       }

@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { INPUT_TEXT, inputBox, joinClasses } from '../recipes';
 import { usePalette } from '../theme';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
@@ -27,6 +27,8 @@ export function TextField({
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
   const length = input.value?.trim().length ?? 0;
+  // iOS lifts a multiline field above the keyboard only if the field itself does not scroll.
+  const growsWithText = Platform.OS === 'ios' && input.multiline && !StyleSheet.flatten(input.style)?.height;
   const counter = limit !== undefined && length > 0 && (
     <Text variant="caption" tone={length > limit ? 'danger' : 'muted'}>
       {length}/{limit}
@@ -43,6 +45,7 @@ export function TextField({
           placeholderTextColor={palette.muted}
           cursorColor={palette.accentInk}
           textAlignVertical={input.multiline ? 'top' : 'center'}
+          scrollEnabled={!growsWithText}
           {...input}
           className={joinClasses(INPUT_TEXT, 'px-0', input.multiline ? 'min-h-28 py-3.5' : 'min-h-[52px]')}
           onFocus={(event) => {
