@@ -17,13 +17,13 @@ const projectFor = (platform) => ({
   roots: ['<rootDir>/test', '<rootDir>/src'],
   testEnvironment: '<rootDir>/test/support/environment.js',
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  transform: { '\\.css$': ['<rootDir>/test/support/phoneStyles.js', { platform }] },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED_PACKAGES})`,
     '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
   ],
   moduleNameMapper: {
     ...Object.fromEntries(standIns),
-    '\\.css$': '<rootDir>/test/support/noStyles.js',
     '^@contract/(.*)$': '<rootDir>/../contract/$1',
     '^zod$': require.resolve('zod'),
   },

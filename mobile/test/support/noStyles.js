@@ -1,1 +1,0 @@
-// Class names stay plain props here; the browser tests cover how they look.
