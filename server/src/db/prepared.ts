@@ -24,3 +24,16 @@ export function prepared<Input, Row>(build: (db: Db, bind: Bind<Input>) => Compi
     return (await db.executeQuery<Row>(CompiledQuery.raw(query.sql, values))).rows;
   };
 }
+
+/** A `prepared` look-up of a short list of keys. */
+export function preparedForKeys<Row>(build: (db: Db, keys: RawBuilder<string>[]) => Compilable<Row>) {
+  const byLength: ((db: Db, keys: readonly string[]) => Promise<Row[]>)[] = [];
+  const forLength = (length: number) =>
+    prepared<readonly string[], Row>((db, bind) =>
+      build(
+        db,
+        Array.from({ length }, (_, index) => bind((keys) => keys[index] ?? '')),
+      ),
+    );
+  return (db: Db, keys: readonly string[]) => (byLength[keys.length] ??= forLength(keys.length))(db, keys);
+}

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { HEARTBEAT_MS } from '@contract/live';
-import { findViewer } from '../accounts/sessions';
+import { viewerLoader } from '../accounts/viewerLoader';
 import type { Context } from '../context';
 import { batchesOf } from '../db/batches';
 import { changesBetween, latestChangeId } from './changeLog';
@@ -136,7 +136,7 @@ export class Hub implements Audience {
   }
 
   private async checkSession(stream: Stream) {
-    const viewer = await findViewer(this.context, stream.viewer.tokenHash);
+    const viewer = await viewerLoader(this.context).load(stream.viewer.tokenHash);
     if (viewer) stream.viewer = viewer;
     else stream.response.end();
   }

@@ -1,6 +1,7 @@
 import type { SelectQueryBuilder } from 'kysely';
 import type { Scope } from '../context';
 import { batchesOf } from '../db/batches';
+import { preparedForKeys } from '../db/prepared';
 import type { Tables } from '../db/tables';
 import { notFound } from '../http/failure';
 import { fromRow } from './storedShow';
@@ -20,11 +21,12 @@ export async function selectShows(
   return (await narrow(db.selectFrom('shows').selectAll('shows')).execute()).map(fromRow);
 }
 
+const selectByIds = preparedForKeys((db, ids) => db.selectFrom('shows').selectAll().where('id', 'in', ids));
+
 export async function findShows(scope: Scope, ids: readonly string[]): Promise<Map<string, StoredShow>> {
   const found = new Map<string, StoredShow>();
   for await (const batch of batchesOf(ids, SHOWS_PER_READ)) {
-    for (const show of await selectShows(scope, (shows) => shows.where('id', 'in', batch)))
-      found.set(show.id, show);
+    for (const row of await selectByIds(scope.db, batch)) found.set(row.id, fromRow(row));
   }
   return found;
 }

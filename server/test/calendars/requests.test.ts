@@ -89,8 +89,9 @@ test('accepting lets the venue correct the times and mark it sold out, and no mo
     await venue.patch(path, { title: 'Ours' }),
     await venue.post(`${path}/cancel`),
     await venue.delete(path),
+    await venue.patch(path, { startsAt: '2027-02-13T21:00' }),
   ];
-  expect(each(refused, 'status')).toEqual([403, 403, 403]);
+  expect(each(refused, 'status')).toEqual([403, 403, 403, 422]);
   expect((await messagesOf(band)).slice(1)).toEqual([
     'The Cellar corrected the times of First Coat',
     'The Cellar marked First Coat sold out',
