@@ -19,16 +19,14 @@ const regionOf = (view: Area): Region => ({
   longitudeDelta: (2 * view.km) / kmADegreeEast(view.lat),
 });
 
-function Mark({ id, look, face, label, onPress, ...point }: MapMark) {
-  // A marker that tracks its view is drawn on every frame, so it does so only until a new look has settled.
-  const [settledLook, setSettledLook] = useState<string>();
+function Mark({ id, face, label, onPress, ...point }: MapMark) {
+  // A marker that tracks its view is drawn on every frame, so it stops once settled. Android does not start again,
+  // which is why a new look is a new marker.
+  const [isSettled, setIsSettled] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setSettledLook(look), DRAWING_MS);
-    return () => {
-      clearTimeout(timer);
-      setSettledLook(undefined);
-    };
-  }, [look]);
+    const timer = setTimeout(() => setIsSettled(true), DRAWING_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <Marker
@@ -36,7 +34,7 @@ function Mark({ id, look, face, label, onPress, ...point }: MapMark) {
       coordinate={pointOf(point)}
       anchor={{ x: 0.5, y: 0.5 }}
       zIndex={onPress ? 1 : 0}
-      tracksViewChanges={look !== settledLook}
+      tracksViewChanges={!isSettled}
       accessibilityRole={onPress && 'button'}
       accessibilityLabel={label}
       stopPropagation
@@ -89,7 +87,7 @@ function NativeMap({ usesGoogle, ...props }: MapSurfaceProps & { usesGoogle: boo
           />
         )}
         {marks?.map((mark) => (
-          <Mark key={mark.id} {...mark} look={`${scheme} ${mark.look}`} />
+          <Mark key={`${mark.id} ${scheme} ${mark.look}`} {...mark} />
         ))}
       </MapView>
     </View>
