@@ -2,7 +2,7 @@ import type { Notice } from '@contract/notices';
 import { useEffect, useEffectEvent } from 'react';
 import type { ShowChange } from './changes';
 
-export interface LiveListener {
+interface LiveListener {
   /** Changes that came close together, oldest first. */
   onShows?: (changes: ShowChange[]) => unknown;
   onNotice?: (notice: Notice) => unknown;
