@@ -9,7 +9,13 @@ export interface Area extends Coordinates {
 
 export const EARTH_RADIUS_KM = 6371;
 
+/** Exact pins this close together are taken for one venue. */
+export const SAME_PLACE_KM = 0.15;
+
 export const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
+
+/** Of latitude anywhere, and of longitude at the equator. */
+export const KM_A_DEGREE = toRadians(EARTH_RADIUS_KM);
 
 export function haversineKm(from: Coordinates, to: Coordinates): number {
   const acrossLat = Math.sin(toRadians(to.lat - from.lat) / 2) ** 2;

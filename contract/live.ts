@@ -25,7 +25,6 @@ export const streamQuerySchema = areaQuerySchema
     const path = [lat === undefined ? 'lat' : 'lng'];
     check.addIssue({ code: 'custom', path, message: 'Give both lat and lng, or neither' });
   });
-export type StreamQuery = z.infer<typeof streamQuerySchema>;
 
 /** Each event's name, and what its data holds. A show is sent as it stands now, also in a replay. */
 export interface LiveEvents {

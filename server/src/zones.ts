@@ -5,8 +5,6 @@ import type { WallTime } from '@contract/time';
 // Node's own zone rules are as old as its release, so every conversion uses these bundled ones.
 export const ZONE_RULES_VERSION = moment.tz.dataVersion;
 
-export const isKnownZone = (name: string): boolean => moment.tz.zone(name) !== null;
-
 function rulesOf(timeZone: string) {
   const rules = moment.tz.zone(timeZone);
   if (!rules) throw new Error(`Unknown time zone ${timeZone}`);

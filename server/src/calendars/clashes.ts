@@ -1,5 +1,4 @@
 import type { ClashQuery, Clashes } from '@contract/calendars';
-import { isInArea } from '@contract/geo';
 import { nightOf, overAt } from '@contract/nights';
 import { planSeries } from '@contract/series';
 import { SHOW_LIMITS, timeOrderErrors } from '@contract/showInput';
@@ -7,7 +6,7 @@ import { shiftDay } from '@contract/time';
 import type { Day } from '@contract/time';
 import type { Viewer } from '../accounts/sessions';
 import type { Scope } from '../context';
-import { cellsAround } from '../feed/globe';
+import { showIdsAt } from '../feed/samePlace';
 import { invalid } from '../http/failure';
 import { hoursOf, timesOfDate, wallTimesOn } from '../series/hours';
 import { requirePlace } from '../shows/placing';
@@ -19,8 +18,6 @@ import type { ShowTimes } from '../shows/timing';
 import { wallTimeAt } from '../zones';
 import { calendarEntries, instantsAround } from './entries';
 
-export const SAME_PLACE_KM = 0.15;
-const SAME_PLACE_DEGREES = SAME_PLACE_KM / 111;
 const MOST_LISTED = 20;
 
 type Spot = ShowPlace & { venueId: string | null };
@@ -66,24 +63,21 @@ async function overlapping(scope: Scope, viewer: Viewer, { venueId, timeZone }: 
 }
 
 async function atSamePlace({ db, now }: Scope, spot: Spot, night: Day) {
-  const area = { lat: spot.lat, lng: spot.lng, km: SAME_PLACE_KM };
   const { from, before } = instantsAround({ first: night, last: night });
-  const nearby = db
-    .selectFrom('feedEntries')
-    .select('showId as id')
-    .where('cell', 'in', cellsAround(area))
-    .where((is) => is.between('startsAt', from, before))
-    .where((is) => is.between('lat', spot.lat - SAME_PLACE_DEGREES, spot.lat + SAME_PLACE_DEGREES));
-  const atVenue = db
+  const nearby = spot.approximate ? [] : await showIdsAt(db, spot, from, before);
+  const atVenue = await db
     .selectFrom('shows')
     .select('id')
     .where('venueId', '=', spot.venueId)
     .where('venueAccepted', 'in', [0, 1])
-    .where('night', '=', night);
+    .where('night', '=', night)
+    .execute();
+  const ids = [...nearby, ...atVenue.map(({ id }) => id)];
+  if (ids.length === 0) return [];
   const shows = await db
     .selectFrom('shows')
-    .select(['id', 'lat', 'lng', 'approximate', 'venueId'])
-    .where('id', 'in', nearby.unionAll(atVenue))
+    .select(['id', 'approximate', 'venueId'])
+    .where('id', 'in', ids)
     .where((is) => is.and({ night, cancelled: 0, hidden: 0 }))
     .where('overAt', '>=', now())
     .orderBy('startsAt')
@@ -91,7 +85,7 @@ async function atSamePlace({ db, now }: Scope, spot: Spot, night: Day) {
   return shows.filter(
     (show) =>
       (spot.venueId !== null && show.venueId === spot.venueId) ||
-      (!spot.approximate && !show.approximate && isInArea(area, show)),
+      (!show.approximate && nearby.includes(show.id)),
   );
 }
 

@@ -21,8 +21,7 @@ interface ThreadReading {
 }
 export type ThreadAnswer = ThreadReading | Extract<ReadResult, { refusal: unknown }>;
 
-export const badFile = (code: RefusalCode, message: string) =>
-  new Refusal(422, code, message, { file: message });
+const badFile = (code: RefusalCode, message: string) => new Refusal(422, code, message, { file: message });
 
 let thread: Worker | undefined;
 let idleTimer: NodeJS.Timeout | undefined;

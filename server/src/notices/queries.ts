@@ -12,7 +12,7 @@ import type { NoticeTables } from './tables';
 const KEPT_AFTER_SHOW_MS = 30 * DAY_MS;
 const NOTICES_PER_PRUNE = 20;
 
-export type NoticeRow = NoticeTables['notices'];
+type NoticeRow = NoticeTables['notices'];
 
 export const toNotice = (row: NoticeRow, showTitle: string, seen: boolean): Notice => ({
   id: String(row.id),

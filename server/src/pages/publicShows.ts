@@ -1,11 +1,10 @@
-import { haversineKm } from '@contract/geo';
+import { SAME_PLACE_KM, haversineKm } from '@contract/geo';
 import type { Place } from '@contract/places';
 import { SHOW_LIMITS } from '@contract/showInput';
 import type { Show } from '@contract/shows';
 import { DAY_MS, dayOf, isoOf } from '@contract/time';
 import type { UserRow } from '../accounts/tables';
 import { findUsers, placeOfUser, publicPlaceOf, toProfile } from '../accounts/users';
-import { SAME_PLACE_KM } from '../calendars/clashes';
 import { calendarEntries } from '../calendars/entries';
 import type { Scope } from '../context';
 import { batchesOf } from '../db/batches';

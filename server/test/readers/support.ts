@@ -2,7 +2,7 @@ import { strToU8, zipSync } from 'fflate';
 import { readListings } from '../../src/imports/readers/readListings';
 
 /** Wednesday 6 January 2027. */
-export const NOW = Date.parse('2027-01-06T12:00Z');
+const NOW = Date.parse('2027-01-06T12:00Z');
 const WINDOW = { now: NOW, from: Date.parse('2026-01-01'), to: Date.parse('2028-06-01') };
 
 export const attempt = (file, options = {}) => readListings(Buffer.from(file), { ...WINDOW, ...options });

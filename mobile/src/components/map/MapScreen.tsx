@@ -1,4 +1,4 @@
-import { type Coordinates, haversineKm } from '@contract/geo';
+import { type Coordinates, haversineKm, KM_A_DEGREE } from '@contract/geo';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -7,7 +7,7 @@ import { fetchTownAt } from '@/api/placeCalls';
 import { Button, GUTTER, RoundButton, showFailure, useBottomClearance, usePageWidth } from '@/design-system';
 import { useFeedFilters } from '@/hooks/useFeedFilters';
 import { MapSurface } from '@/platform/map/MapSurface';
-import { KM_A_DEGREE, kmAtZoom, MAX_ZOOM } from '@/platform/map/surface';
+import { kmAtZoom, MAX_ZOOM } from '@/platform/map/surface';
 import { originAt, setOrigin } from '@/store/originStore';
 import { MapHeader } from './MapHeader';
 import { MapSummary } from './MapSummary';

@@ -1,7 +1,7 @@
 import type { Pin } from '@contract/feed';
-import type { Area, Coordinates } from '@contract/geo';
+import { type Area, type Coordinates, KM_A_DEGREE } from '@contract/geo';
 import Supercluster from 'supercluster';
-import { KM_A_DEGREE, kmADegreeEast, MAX_ZOOM, TILE_SIZE } from '@/platform/map/surface';
+import { kmADegreeEast, MAX_ZOOM, TILE_SIZE } from '@/platform/map/surface';
 
 /** One pin, or several that would overlap on the screen. */
 export interface PinGroup extends Pin {

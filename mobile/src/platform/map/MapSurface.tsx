@@ -1,11 +1,11 @@
-import type { Area, Coordinates } from '@contract/geo';
+import { type Area, type Coordinates, KM_A_DEGREE } from '@contract/geo';
 import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker, PROVIDER_GOOGLE, type Region } from 'react-native-maps';
 import { Icon, Text, usePalette, useSchemeName } from '@/design-system';
 import { googleStyleOf } from './googleStyle';
-import { KM_A_DEGREE, kmADegreeEast, type MapMark, type MapSurfaceProps } from './surface';
+import { kmADegreeEast, type MapMark, type MapSurfaceProps } from './surface';
 
 const GLIDE_MS = 350;
 const DRAWING_MS = 600;

@@ -1,4 +1,4 @@
-import { type Area, type Coordinates, EARTH_RADIUS_KM, toRadians } from '@contract/geo';
+import { type Area, type Coordinates, KM_A_DEGREE, toRadians } from '@contract/geo';
 import type { ReactNode } from 'react';
 
 export interface MapMark extends Coordinates {
@@ -26,7 +26,6 @@ export interface MapSurfaceProps {
   onPress?: () => void;
 }
 
-export const KM_A_DEGREE = toRadians(EARTH_RADIUS_KM);
 export const TILE_SIZE = 256;
 export const MAX_ZOOM = 18;
 

@@ -1,18 +1,16 @@
 import { setImmediate } from 'node:timers/promises';
-import { haversineKm } from '@contract/geo';
+import { SAME_PLACE_KM, haversineKm } from '@contract/geo';
 import { groupBy } from '@contract/lists';
 import { TOWN_REACH_KM } from '@contract/places';
 import { nightOf } from '@contract/nights';
 import { DAY_MS, HOUR_MS } from '@contract/time';
-import { SAME_PLACE_KM } from '../../calendars/clashes';
 import type { Scope } from '../../context';
-import { cellOf } from '../../feed/globe';
+import { showIdsAt } from '../../feed/samePlace';
 import { findShows } from '../../shows/queries';
 import type { StoredShow } from '../../shows/storedShow';
 import type { Draft } from './drafts';
 import { areAlike } from './likeness';
 
-const SAME_PLACE_DEGREES = { lat: 0.0014, lng: 0.005 };
 /** Doors and show times differ by less; an early and a late set by more. */
 const SAME_SET_MS = 1.5 * HOUR_MS;
 const MOST_COMPARED = 30;
@@ -45,19 +43,8 @@ async function findNeighbours(scope: Scope, drafts: Draft[], own: Map<string, St
     const place = group[0]?.terms.place;
     if (!place || place.approximate) continue;
     const starts = group.flatMap(({ startsAt }) => startsAt ?? []);
-    const near = await scope.db
-      .selectFrom('feedEntries')
-      .select('showId')
-      .where('cell', '=', cellOf(place))
-      .where((entry) => entry.between('startsAt', Math.min(...starts) - DAY_MS, Math.max(...starts) + DAY_MS))
-      .where((entry) =>
-        entry.between('lat', place.lat - SAME_PLACE_DEGREES.lat, place.lat + SAME_PLACE_DEGREES.lat),
-      )
-      .where((entry) =>
-        entry.between('lng', place.lng - SAME_PLACE_DEGREES.lng, place.lng + SAME_PLACE_DEGREES.lng),
-      )
-      .execute();
-    for (const { showId } of near) if (!own.has(showId)) ids.add(showId);
+    const near = await showIdsAt(scope.db, place, Math.min(...starts) - DAY_MS, Math.max(...starts) + DAY_MS);
+    for (const id of near) if (!own.has(id)) ids.add(id);
     await setImmediate();
   }
   return (await findShows(scope, [...ids])).values();

@@ -1,9 +1,8 @@
-import type { Area, Coordinates } from '@contract/geo';
+import { type Area, type Coordinates, KM_A_DEGREE } from '@contract/geo';
 import { circle, type Map as LeafletMap } from 'leaflet';
 import { useEffect } from 'react';
 import { Text, usePalette } from '@/design-system';
 import { sayDistance } from '@/utils/readerWords';
-import { KM_A_DEGREE } from '../surface';
 import { Anchored } from './Anchored';
 import { roundDistance } from './roundDistance';
 
