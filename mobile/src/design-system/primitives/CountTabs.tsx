@@ -1,6 +1,10 @@
 import { Pressable, ScrollView, View } from 'react-native';
 import { joinClasses, PRESSED } from '../recipes';
+import { usePageWidth } from './Page';
 import { Text } from './Text';
+
+// A narrower tab has its count above its label.
+const ONE_LINE_TAB_WIDTH = 100;
 
 interface Props<Value> {
   tabs: readonly { value: Value; label: string; count?: number | string }[];
@@ -9,6 +13,7 @@ interface Props<Value> {
 }
 
 export function CountTabs<Value>({ tabs, value, onChange }: Props<Value>) {
+  const isCrowded = usePageWidth() / tabs.length < ONE_LINE_TAB_WIDTH;
   return (
     <ScrollView
       horizontal
@@ -27,7 +32,8 @@ export function CountTabs<Value>({ tabs, value, onChange }: Props<Value>) {
               aria-selected={isSelected}
               onPress={() => onChange(own)}
               className={joinClasses(
-                'min-h-12 grow flex-row items-center justify-center gap-1 border-b-2 px-1',
+                'min-h-12 grow items-center border-b-2 px-1',
+                isCrowded ? 'flex-col-reverse pb-1.5' : 'flex-row justify-center gap-1',
                 isSelected ? 'border-accent-ink' : 'border-transparent',
                 PRESSED,
               )}
