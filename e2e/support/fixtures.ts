@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { NASHVILLE } from '../../server/test/support/apiClient';
 import { startServerProcess } from '../../server/test/support/serverProcess';
+import { signedInStorage } from './signedIn';
 
 export { expect };
 
@@ -43,16 +44,8 @@ export const test = base.extend({
   /** Opens the app on a new phone that is signed in and has an origin. Other options go to `newPhone`. */
   async openApp({ newPhone, server }, use) {
     await use(async (account, { path = '/', origin = NASHVILLE_ORIGIN, ...options } = {}) => {
-      const stored = {
-        'session-token': account.token,
-        'session-account': JSON.stringify((await account.get('/me')).body),
-        origin: JSON.stringify({ state: { origin }, version: 0 }),
-      };
-      const localStorage = Object.entries(stored).map(([name, value]) => ({ name, value }));
-      const page = await newPhone({
-        storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
-        ...options,
-      });
+      const storageState = await signedInStorage(server.url, account, origin);
+      const page = await newPhone({ storageState, ...options });
       await page.goto(path);
       return page;
     });
