@@ -55,3 +55,18 @@ test('a bad address is named, and pasted rows outlast a lost connection', async 
   await press('Retry');
   await screen.findByRole('button', { name: 'Apply: 1 new' });
 });
+
+test('a refused file’s message is gone on coming back from a preview of pasted rows', async () => {
+  await launchApp({ as: await signUpVenue(await startServer()), at: '/bring' });
+  offerFile('blank.csv', '');
+  await press('Choose a file');
+  await screen.findByText('The file is empty.');
+  await press(/^Paste rows/);
+  await fill('Rows', sheet(`${NEXT_MONTH}-12,8pm,Otters`));
+  await press('Preview');
+  await screen.findByRole('button', { name: 'Apply: 1 new' });
+
+  await press('Back');
+  await screen.findByRole('button', { name: 'Choose a file' });
+  expect(screen.queryByText('The file is empty.')).toBeNull();
+});

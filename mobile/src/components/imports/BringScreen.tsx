@@ -1,6 +1,6 @@
 import { isPoster } from '@contract/accounts';
-import { Redirect } from 'expo-router';
-import { useState } from 'react';
+import { Redirect, useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { describeFailure } from '@/api/failures';
 import { previewFile } from '@/api/importCalls';
@@ -26,9 +26,11 @@ import { LinkSheet, openPreview, PasteSheet } from './sourceSheets';
 
 function FileChooser() {
   const [sent, setSent] = useState(0);
-  const { mutate, isPending, error, variables } = usePreviewCall((file: LocalFile) =>
+  const { mutate, isPending, error, variables, reset } = usePreviewCall((file: LocalFile) =>
     previewFile(file, setSent),
   );
+  // A refused file's message would be stale on coming back from another source's preview.
+  useFocusEffect(useCallback(() => reset, [reset]));
   function send(file: LocalFile | undefined) {
     setSent(0);
     if (file) mutate(file, { onSuccess: openPreview });
