@@ -114,6 +114,8 @@ test('an account from a shared link to its deletion', async ({ server, newPhone 
     await fill(page, 'Bio', 'Usually by the left speaker.');
     await fill(page, 'Instagram', '@night.owl');
     await expectAccessible(page);
+    const reloadQuestion = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+    await Promise.all([reloadQuestion, page.evaluate(() => location.reload())]);
     for (const name of ['Back', 'Keep editing', 'Save']) await button(page, name).click();
     await expect(page).toHaveURL('/profile');
     await expect(page.getByText('Usually by the left speaker.')).toBeVisible();

@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
 import { askToConfirm } from '@/design-system';
 
 export const askToDiscard = (): Promise<boolean> =>
@@ -23,6 +24,14 @@ export function useLeaveGuard(hasChanges: boolean): { allowLeaving: () => void }
       if (leaves) navigation.dispatch(data.action);
     });
   });
+
+  // A browser can also reload or close the page, and then asks in its own words.
+  useEffect(() => {
+    if (!hasChanges || Platform.OS !== 'web') return;
+    const ask = (event: Event) => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [hasChanges]);
 
   return {
     allowLeaving: () => {
