@@ -1,3 +1,4 @@
+import { DAY_MS } from '@contract/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
@@ -9,7 +10,7 @@ import { queryClient } from './queryClient';
 // Android cannot read back an AsyncStorage value of 2 MB.
 const BYTE_BUDGET = 1_200_000;
 const PAGES_KEPT = 3;
-const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+const MAX_AGE_MS = 30 * DAY_MS;
 
 type StoredQuery = DehydratedState['queries'][number];
 

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@contract/time';
 import { focusManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { hasFailureCode, isWorthRetrying } from './failures';
@@ -8,8 +9,6 @@ declare module '@tanstack/react-query' {
     queryMeta: { offline?: boolean };
   }
 }
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 focusManager.setEventListener((setFocused) => {
   const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));

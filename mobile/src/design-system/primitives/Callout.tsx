@@ -38,7 +38,7 @@ export function Callout({ message, title, tone = 'info', icon, action, className
           {message}
         </Text>
       </View>
-      {action && <Button {...action} variant="quiet" size="compact" className="-mr-3 max-w-[45%]" />}
+      {action && <Button {...action} variant="quiet" size="compact" className="-mr-3 max-w-[55%]" />}
     </View>
   );
 }
