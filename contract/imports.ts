@@ -47,6 +47,7 @@ const missingShowSchema = z.object({
   showId: z.string(),
   title: z.string(),
   startsAtLocal: z.string(),
+  timeTba: z.boolean(),
   rsvpCount: z.number(),
   reason: z.string(),
 });

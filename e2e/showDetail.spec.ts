@@ -69,7 +69,7 @@ test('Show Detail has the whole listing, follows edits, and leads to the venue a
     mediaUrls: [await venue.uploadFlyer()],
   });
   const page = await openApp(fan, { path: `/show/${show.id}`, colorScheme: 'light' });
-  for (const text of ['21:00 – 01:00 · Doors 20:00', 'Ramp at the side door', '12 Cellar Lane'])
+  for (const text of ['21:00 – 01:00', 'Doors 20:00', 'Ramp at the side door', '12 Cellar Lane'])
     await expect(page.getByText(text)).toBeVisible();
   await expectAccessible(page);
 

@@ -69,7 +69,10 @@ describe.each(Object.entries(FORMATS))('importing %s again', (_name, fileOf) => 
     expect(await venue.bring(fileOf(MINK))).toEqual(NOTHING);
 
     const preview = await venue.preview(fileOf(MINK));
-    expect(preview.missing).toMatchObject([{ title: 'Otters', rsvpCount: 1 }, { title: 'Herons' }]);
+    expect(preview.missing).toMatchObject([
+      { title: 'Otters', rsvpCount: 1, timeTba: false },
+      { title: 'Herons' },
+    ]);
     expect(await venue.apply(preview, { cancelMissing: [shows[0].id, shows[2].id] })).toEqual({
       ...NOTHING,
       cancelled: 1,

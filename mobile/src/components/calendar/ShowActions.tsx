@@ -49,7 +49,7 @@ export function useShowActions({ onDeleted }: { onDeleted?: () => void } = {}) {
     const scope = await askScope(show, name);
     if (!scope) return;
     await change.mutateAsync(() => SCOPED[name].call(show.id, scope));
-    showToast(SCOPED[name].done);
+    showToast(SCOPED[name].done + (scope === 'following' ? ': this and later dates' : ''));
     if (name === 'delete') onDeleted?.();
   }
 

@@ -69,6 +69,7 @@ export function TimesSheet({ show, onClose }: { show: Show; onClose: () => void 
       <TimeField label="Doors (optional)" error={refused?.doorsAt} {...optional('doors')} />
       <TimeField
         label="Start time"
+        hint={show.timeTba ? 'Fans see Time TBA until you save this time.' : undefined}
         error={refused?.startsAt}
         value={entries.start}
         onChange={(start) => setEntries({ ...entries, start })}

@@ -2,6 +2,7 @@ import { type Me, meChangesSchema } from '@contract/accounts';
 import { DEFAULT_START } from '@contract/nights';
 import type { Place } from '@contract/places';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import * as z from 'zod';
@@ -61,7 +62,7 @@ function kindOf({ place, addressIsPublic, usualStartTime }: Me) {
   return usualStartTime ? 'roaming' : undefined;
 }
 
-export function VenueSetupScreen() {
+function VenueForm() {
   const me = useMe();
   const [place, setPlace] = useState(me.place);
   const form = useForm({
@@ -146,4 +147,8 @@ export function VenueSetupScreen() {
       </Section>
     </Page>
   );
+}
+
+export function VenueSetupScreen() {
+  return useMe().accountType === 'venue' ? <VenueForm /> : <Redirect href="/" />;
 }

@@ -60,7 +60,8 @@ export function DraftForm({ opened, untouched, onDone, children }: Props) {
 
     const show = await publishOnce(entries, tries, revise);
     reportShow(show);
-    showToast('Published');
+    const awaitsVenue = show.venueId !== null && !show.venueAccepted;
+    showToast(awaitsVenue ? 'Published. The venue has been asked to add it' : 'Published');
     finish(show);
   }
 

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FlyerImage, goBack, joinClasses, RoundButton, Text, usePageWidth } from '@/design-system';
 import { openPicture } from './Gallery';
 
-/** Kept free of the flyer, so that the title and the buttons are in view from the start. */
-const DETAILS_IN_VIEW = 220;
+/** Kept free of the flyer, so that the title, the time and the buttons are in view from the start. */
+const DETAILS_IN_VIEW = 280;
 const PANEL_CORNER = 28;
 const BAR_HEIGHT = 60;
 

@@ -9,7 +9,7 @@ import { useRsvp } from '@/api/markQueries';
 import { ShowBadges } from '@/components/feed/ShowBadges';
 import { Avatar, Badge, Icon, ListRow, Text } from '@/design-system';
 import { useNow } from '@/hooks/useNow';
-import { READER_LOCALE, sayClock, sayDay, sayTime } from '@/utils/readerWords';
+import { READER_LOCALE, sayClock, sayDay, sayWhen } from '@/utils/readerWords';
 import { ManageControls } from './ManageControls';
 
 const FACES_SHOWN = 3;
@@ -41,10 +41,10 @@ function AttendeesRow({ show }: { show: ShowDetail }) {
 /** What a fan decides by: when, where, how much and with whom. */
 export function ShowFacts({ show }: { show: ShowDetail }) {
   const day = dayOf(show.startsAtLocal);
-  const times = [
-    sayTime(show, { hasEnd: true }),
+  const aboutTheTime = [
     show.doorsAtLocal && `Doors ${sayClock(clockOf(show.doorsAtLocal))}`,
     day !== show.night && `The night of ${sayDay(show.night)}`,
+    show.seriesId && 'A regular night',
   ];
   const entry = [show.price, show.ageLimit !== null && ageWords(show.ageLimit)].filter(Boolean).join(' · ');
   return (
@@ -55,9 +55,9 @@ export function ShowFacts({ show }: { show: ShowDetail }) {
       <View>
         <ListRow
           icon="calendar"
-          title={sayDay(day, { isLong: true })}
+          title={sayWhen(show, { hasEnd: true })}
           tone="accent"
-          detail={times.filter(Boolean).join(' · ')}
+          detail={aboutTheTime.filter(Boolean).join(' · ') || undefined}
         />
         <ListRow icon="map-pin" title={show.venueName} detail={show.address} />
         {entry !== '' && <ListRow icon="tag" title={entry} />}

@@ -56,10 +56,11 @@ export async function toPreview({
     id: record.id,
     name: shownNameOf(record),
     isLinked: record.linkId !== null,
-    missing: missing.map(({ show: { id, title, startsAtLocal, rsvpCount }, reason }) => ({
+    missing: missing.map(({ show: { id, title, startsAtLocal, timeTba, rsvpCount }, reason }) => ({
       showId: id,
       title,
       startsAtLocal,
+      timeTba,
       rsvpCount,
       reason,
     })),

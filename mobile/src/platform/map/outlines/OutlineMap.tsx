@@ -54,7 +54,7 @@ export function OutlineMap(props: MapSurfaceProps) {
   const { label, marks, ring, isStill, covered = 0 } = props;
   const element = useRef<HTMLDivElement>(null);
   const sight = useLeaflet(element, props);
-  const { mapWater } = usePalette();
+  const { mapLand } = usePalette();
   return (
     <View className="absolute inset-0">
       <div
@@ -65,7 +65,7 @@ export function OutlineMap(props: MapSurfaceProps) {
           position: 'absolute',
           inset: 0,
           zIndex: 0,
-          background: mapWater,
+          background: mapLand,
           pointerEvents: isStill ? 'none' : 'auto',
         }}
       />

@@ -64,9 +64,10 @@ function paintTowns(pen: CanvasRenderingContext2D, tile: Coords, towns: MapTown[
   }
 }
 
-/** Paints the land. Water is where the tile stays clear. */
+/** Paints the land. Where the tile stays clear, its background of water shows. */
 export function paintTile(canvas: HTMLCanvasElement, tile: Coords, palette: Palette, towns: MapTown[]): void {
   canvas.width = canvas.height = Math.round(TILE_SIZE * devicePixelRatio);
+  canvas.style.background = palette.mapWater;
   const pen = canvas.getContext('2d');
   if (!pen) return;
   pen.scale(canvas.width / TILE_SIZE, canvas.width / TILE_SIZE);
