@@ -116,13 +116,21 @@ test('an account from a shared link to its deletion', async ({ server, newPhone 
     await expectAccessible(page);
     const reloadQuestion = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
     await Promise.all([reloadQuestion, page.evaluate(() => location.reload())]);
-    for (const name of ['Back', 'Keep editing', 'Save']) await button(page, name).click();
+    await page.evaluate(() => history.back());
+    for (const name of ['Keep editing', 'Back', 'Keep editing', 'Save']) await button(page, name).click();
     await expect(page).toHaveURL('/profile');
     await expect(page.getByText('Usually by the left speaker.')).toBeVisible();
     expect((await fan.get('/me')).body).toMatchObject({
       instagramHandle: 'night.owl',
       avatarUrl: expect.any(String),
     });
+  });
+
+  await test.step('the browser’s Back leaves a changed form once that is confirmed', async () => {
+    await button(page, 'Edit profile').click();
+    await fill(page, 'Bio', 'Second thoughts');
+    await Promise.all([page.goBack(), button(page, 'Discard').click()]);
+    await expect(page).toHaveURL('/profile');
   });
 
   await test.step('a new password signs in', async () => {

@@ -1,8 +1,8 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useRef } from 'react';
-import { Platform } from 'react-native';
+import { useCallback, useEffect, useRef } from 'react';
 import { askToConfirm } from '@/design-system';
+import { guardBrowserExits } from '@/platform/guardBrowserExits';
 
 export const askToDiscard = (): Promise<boolean> =>
   askToConfirm({
@@ -18,20 +18,16 @@ export function useLeaveGuard(hasChanges: boolean): { allowLeaving: () => void }
   const navigation = useNavigation();
   const isAllowed = useRef(false);
 
+  const ask = useCallback(async () => (isAllowed.current ||= await askToDiscard()), []);
+
   usePreventRemove(hasChanges, ({ data }) => {
-    const decision = isAllowed.current ? Promise.resolve(true) : askToDiscard();
-    void decision.then((leaves) => {
-      if (leaves) navigation.dispatch(data.action);
-    });
+    void ask().then((leaves) => leaves && navigation.dispatch(data.action));
   });
 
-  // A browser can also reload or close the page, and then asks in its own words.
+  const isGuarding = useIsFocused() && hasChanges;
   useEffect(() => {
-    if (!hasChanges || Platform.OS !== 'web') return;
-    const ask = (event: Event) => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [hasChanges]);
+    if (isGuarding) return guardBrowserExits({ isAllowed: () => isAllowed.current, ask });
+  }, [isGuarding, ask]);
 
   return {
     allowLeaving: () => {
