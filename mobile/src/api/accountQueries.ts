@@ -43,7 +43,8 @@ export const useSignIn = () => useMutation({ mutationFn: signIn, onSuccess: star
 export const useSignUp = () => useMutation({ mutationFn: signUp, onSuccess: startSession });
 export const useGoogleSignIn = () => useMutation({ mutationFn: signInWithGoogle, onSuccess: startSession });
 export const useChangePassword = () => useMutation({ mutationFn: changePassword });
-export const useDeleteMe = () => useMutation({ mutationFn: deleteMe, onSuccess: () => endSession('left') });
+export const useDeleteMe = (onDeleted: () => void) =>
+  useMutation({ mutationFn: deleteMe, onSuccess: () => endSession('left').then(onDeleted) });
 
 /** Never waits for the server: with no connection, the phone still forgets the only copy of the token. */
 export async function signOut(): Promise<void> {

@@ -52,7 +52,7 @@ test('a setting is saved at once, or goes back with a message', async () => {
   await launchApp({ as: fan, at: '/settings' });
   await press('24 hours', 'radio');
   await press('Venue', 'radio');
-  await screen.findByText('Venue set-up');
+  await screen.findByText('Venue details');
   expect(screen.queryByText('Report Queue')).toBeNull();
 
   await setOnline(false);

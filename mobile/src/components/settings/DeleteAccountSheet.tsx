@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { useDeleteMe } from '@/api/accountQueries';
 import { describeFailure } from '@/api/failures';
-import { Button, Callout, ListRow, Sheet, Text } from '@/design-system';
+import { Button, Callout, ListRow, Sheet, showToast, Text } from '@/design-system';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
-  const deletion = useDeleteMe();
+  const deletion = useDeleteMe(() => showToast('Account deleted'));
   const footer = (
     <>
       {deletion.isError && <Callout tone="danger" message={describeFailure(deletion.error)} />}

@@ -35,8 +35,8 @@ export function SettingsScreen() {
         {me.accountType === 'venue' && (
           <ListRow
             icon="map-pin"
-            title="Venue set-up"
-            detail="Address and usual details"
+            title="Venue details"
+            detail="Address, usual start and age limit"
             onPress={() => router.push('/venue/setup')}
           />
         )}
