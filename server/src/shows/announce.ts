@@ -1,3 +1,4 @@
+import { groupBy } from '@contract/lists';
 import { phaseOf } from '@contract/nights';
 import { hostOf } from '@contract/shows';
 import { findUsers } from '../accounts/users';
@@ -75,12 +76,8 @@ export async function announce(work: Work, writes: ShowWrite[], tellFollowers: b
   await tellOwners(work, writes);
   if (!tellFollowers) return;
 
-  for (const presenterId of new Set(writes.flatMap((write) => presenterOf(write) ?? []))) {
-    const shows = writes.flatMap((write) => (presenterOf(write) === presenterId && write.after) || []);
-    await tellFollowersOf(
-      work,
-      presenterId,
-      shows.filter((show) => !show.cancelled && !show.hidden),
-    );
+  for (const [presenterId, presented] of groupBy(writes, presenterOf)) {
+    const shows = presented.flatMap(({ after }) => (after && !after.cancelled && !after.hidden ? after : []));
+    if (presenterId) await tellFollowersOf(work, presenterId, shows);
   }
 }

@@ -12,7 +12,7 @@ import { toRow } from './storedShow';
 import type { StoredShow } from './storedShow';
 
 // Small enough that the feed answers between batches while an import is being written.
-const SHOWS_PER_WRITE = 12;
+const SHOWS_PER_WRITE = 25;
 
 /** A post has only `after`, a deletion only `before`, and an edit both. */
 export type ShowWrite =

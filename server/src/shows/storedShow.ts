@@ -46,9 +46,9 @@ export const newShow = (now: number, fields: Essentials & Partial<StoredShow>): 
 });
 
 export const toRow = (show: StoredShow): ShowRow => ({
-  ...show,
   night: nightOf(show.startsAtLocal),
   overAt: overAt(show),
+  ...show,
   flyer: JSON.stringify(show.flyer),
   media: JSON.stringify(show.media),
   lineup: JSON.stringify(show.lineup),
