@@ -23,9 +23,11 @@ describe.each(Object.entries(FORMATS))('importing %s again', (_name, fileOf) => 
   test('unchanged, it changes nothing and tells nobody, whatever the venue has changed of itself', async () => {
     const { venue, messages } = await startImported();
     await venue.patch('/me', { displayName: 'The New Cellar', ageLimit: 18 });
+    const renamed = await venue.shows();
+    expect(renamed).toMatchObject(Array(3).fill({ venueName: 'The New Cellar', ageLimit: null, version: 2 }));
 
     expect(await venue.bring(fileOf(MINK, OTTERS, HERONS), { name: 'gigs (1)' })).toEqual(NOTHING);
-    expect((await venue.shows()).map(({ version }) => version)).toEqual([1, 1, 1]);
+    expect(await venue.shows()).toEqual(renamed);
     expect(await messages()).toEqual([]);
   });
 
