@@ -86,7 +86,7 @@ test('an empty feed offers the smallest widening, and search finds shows and acc
 
   const at = kmNorthOf(NASHVILLE, 59.5);
   await band.postShow({ title: 'Motörhead Night', at });
-  await band.postShow({ title: 'Quiet Folk', at });
+  await band.postShow({ title: 'Quiet Folk', at, lineup: [] });
   await press(page, 'Refresh');
   await press(page, 'See 2 shows within 60 km');
   await expect(cardsOf(page)).toHaveCount(2);
@@ -96,7 +96,7 @@ test('an empty feed offers the smallest widening, and search finds shows and acc
   await expect(cardsOf(page)).toHaveText([/Motörhead Night/]);
   await expect(page.getByRole('heading', { name: 'Bands and venues' })).toBeInViewport();
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Motörhead Tribute' }).click();
+  await page.getByRole('button', { name: 'Motörhead Tribute Band' }).click();
   await expect(page).toHaveURL(`/people/${band.id}`);
 });
 

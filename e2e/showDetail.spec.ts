@@ -32,7 +32,7 @@ test('a show opens from its card before the server answers, and a slow answer hi
   openApp,
 }) => {
   const [band, fan] = await Promise.all([signUp(server, 'band'), signUp(server)]);
-  const show = await band.postShow();
+  const show = await band.postShow({ lineup: [] });
   const page = await openApp(fan);
   const slow = [];
   await page.route(
