@@ -30,7 +30,8 @@ function countrySpellings(country: string): string[] {
 }
 
 function describeRegion(country: string, division: string): Region {
-  const name = REGION_NAMES.get(`${country}.${division}`) ?? '';
+  // Vietnam's provinces were renumbered after the list of towns was made, so its numbers name the wrong ones.
+  const name = country === 'VN' ? '' : (REGION_NAMES.get(`${country}.${division}`) ?? '');
   const code = /^[A-Z]+$/.test(division) ? division : REGION_CODES[`${country}.${division}`];
   const own = [name, code ?? ''].filter(Boolean);
   const wider = countrySpellings(country);

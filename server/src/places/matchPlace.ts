@@ -7,7 +7,7 @@ import type { Scope } from '../context';
 import type { ListedPlace } from '../imports/readers/types';
 import { searchAddresses } from './addressSearch';
 import { hasDigit, keyOf } from './keys';
-import { LARGE_TOWN } from './towns/format';
+import { LARGE_TOWN, METROPOLIS } from './towns/format';
 import { clearChoice, identifyTown } from './towns/identify';
 import type { TownHints } from './towns/identify';
 import { liesIn, townAt } from './towns/locate';
@@ -18,7 +18,6 @@ import { addressAtPoint, typedAddress } from './unstoredPlaces';
 type PlaceToMatch = ListedPlace & { timeZone?: string | undefined };
 
 const SAME_BUILDING_KM = 0.15;
-const METROPOLIS = 1_000_000;
 
 function townOfRow(
   towns: Towns,

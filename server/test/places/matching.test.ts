@@ -24,6 +24,8 @@ test('a row that names its town gets that town, marked approximate', async () =>
     [{ town: 'London', region: 'ON', country: 'CA' }, 'London, Ontario, CA'],
     [{ town: 'Margate', region: 'Kent', country: 'UK' }, 'Margate, England, GB'],
     [{ town: 'Hackney', region: 'London' }, 'Hackney, England, GB'],
+    [{ town: 'Soho', region: 'London', country: 'UK' }, 'London, England, GB'],
+    [{ town: 'Frankfurt', country: 'Germany' }, 'Frankfurt am Main, Hesse, DE'],
     [{ town: 'New York', region: 'NY' }, 'New York City, New York, US'],
     [{ town: 'Berlin' }, 'Berlin, DE'],
     [{ address: '6 Tryon Road', town: 'Cary', region: ' NC' }, '6 Tryon Road, Cary, North Carolina, US'],

@@ -35,7 +35,7 @@ export function splitHouseNumber(address: string): { number: string; street: str
 }
 
 export const degreesOf = (text = ''): number =>
-  text.trim() ? Number(text.replace(',', '.').replace('−', '-')) : NaN;
+  text.trim() ? Number(text.normalize('NFKC').replace(',', '.').replace('−', '-')) : NaN;
 
 const tidy = (text: string) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 

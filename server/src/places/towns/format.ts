@@ -24,9 +24,14 @@ export interface TownSource extends Coordinates {
 export const UNITS_A_DEGREE = 100_000;
 export const ROUGH_UNITS_A_DEGREE = 100;
 export const LARGE_TOWN = 50_000;
+export const METROPOLIS = 1_000_000;
 export const stripOf = (lat: number): number => Math.floor(lat * 4);
 
-const OTHER_NAME_HANDICAP = 1.7;
+/** "Newcastle" is what everyone calls Newcastle upon Tyne, but few call Luanda "São Paulo". */
+function handicapOf(spelling: string, name: string) {
+  if (spelling === name) return 0;
+  return name.split(/ upon | am | an der /).includes(spelling) ? 0.5 : 1.7;
+}
 
 const TABLES = `
   create table areas (id integer primary key, region text, country text, timeZone text);
@@ -77,7 +82,7 @@ export function writeTowns(file: Database, towns: Iterable<TownSource>): void {
         Number(town.isDistrict),
       );
       for (const spelling of [name, ...town.otherNames]) {
-        const points = Math.log10(Math.max(population, 100)) - (spelling === name ? 0 : OTHER_NAME_HANDICAP);
+        const points = Math.log10(Math.max(population, 100)) - handicapOf(spelling, name);
         addName.run(keyOf(spelling), id, Math.round(points * 10), areaId, position(ROUGH_UNITS_A_DEGREE));
       }
     }

@@ -1,7 +1,7 @@
 import type { Coordinates } from '@contract/geo';
 import { keyOf, placeWords } from '../keys';
 import { bestFirst } from '../ranking';
-import { LARGE_TOWN } from './format';
+import { LARGE_TOWN, METROPOLIS } from './format';
 import { liesIn } from './locate';
 import type { Town, Towns } from './queries';
 import { searchTowns } from './search';
@@ -14,8 +14,8 @@ export interface TownHints {
 }
 
 const HINT_POINTS = { country: 0.75, timeZone: 2 };
-// The best namesake must be ten times as likely as the next.
-const CLEAR_LEAD = 1;
+// The best namesake must be about ten times as likely as the next.
+const CLEAR_LEAD = 0.95;
 // To a London band, "Amsterdam" is the city, but "Surrey" is not the one in Canada.
 const KNOWN_ABROAD = 600_000;
 
@@ -48,8 +48,8 @@ export function identifyTown(
   const namesakes = named(name, country);
   const inCity = namesakes.find((town) => city && liesIn(city, town));
   if (inCity || towns.hasArea([keyOf(region), keyOf(region)])) return inCity;
-  return clearChoice(
-    namesakes.filter((town) => town.hasArea || town.country === hints.home?.country),
-    hints,
-  );
+  const inCountry = namesakes.filter((town) => town.hasArea || town.country === hints.home?.country);
+  // The gazetteer lacks many districts, such as "Soho, London".
+  if (inCountry.length === 0 && city && city.population >= METROPOLIS) return city;
+  return clearChoice(inCountry, hints);
 }
