@@ -30,6 +30,15 @@ test('a preview lists each row in local time and publishes nothing', async () =>
   expect(await venue.shows()).toEqual([]);
 });
 
+test('a row in UTC that has no place yet is listed on the calendar’s own clock', async () => {
+  const band = importing(await signUp((await startVenue()).server, 'band'));
+  const inUtc = event('b', 'Herons', '2027-03-20T20:00').replace(/DTSTART.*/, 'DTSTART:20270321T023000Z');
+  for (const hint of ['X-WR-TIMEZONE:America/Chicago', OTTERS]) {
+    const { rows } = await band.preview(calendar(hint, inUtc));
+    expect(rows.at(-1)).toMatchObject({ startsAt: null, startsAtLocal: '2027-03-20T21:30' });
+  }
+});
+
 test('past rows in the window are listed as skipped, and the rest are counted', async () => {
   const { venue } = await startVenue();
   const file = calendar(

@@ -40,6 +40,7 @@ describe('a time in the title', () => {
     'Psalm 3:16',
     'Midnight Choir',
     'Ages 6-10',
+    'Free entry until 9pm',
     '4 Amigos',
   ])('%s has none', async (title) => {
     expect(await titled(title)).toMatchObject({
@@ -70,6 +71,7 @@ describe('markers', () => {
     'Low Tide--cancelled!',
     'CANCELLED Low Tide',
     'Low Tide CANCELLED',
+    '*CANCELLED Low Tide',
     '❌ Cancelled ❌ Low Tide',
     'SOLD OUT! Low Tide (cancelled)',
   ])('%s is cancelled', async (title) => {
@@ -81,6 +83,8 @@ describe('markers', () => {
     ['LOW TIDE ~ SOLD OUT!', 'LOW TIDE'],
     ['Low Tide (NZ) - Sold Out', 'Low Tide (NZ)'],
     ['Hooray! (sold-out)', 'Hooray!'],
+    ['Hooray!-SOLD OUT', 'Hooray!'],
+    ['SOLD OUT-DJ Moth', 'DJ Moth'],
     ['Low Tide - SOLD OUT - late set', 'Low Tide - late set'],
     ['Low Tide [SOLD OUT] + guests', 'Low Tide + guests'],
   ])('%s is sold out', async (written, title) => {
@@ -126,6 +130,10 @@ describe('entries that are held back', () => {
     ['unannounced', 'Low Tide *do not announce*'],
     ['unannounced', 'Low Tide', 'DESCRIPTION:Do not announce before March.'],
     ['postponed', '[POSTPONED TO 4/29] Low Tide'],
+    ['postponed', 'Low Tide (rescheduled to May 17)'],
+    ['private', 'Buyout: office party'],
+    ['tentative', 'Low Tide - not confirmed'],
+    ['unbooked', 'TBA'],
     ['closure', 'Closed'],
     ['closure', 'Taproom closed for Easter'],
     ['closure', 'Closing at 5pm'],

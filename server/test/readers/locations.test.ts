@@ -13,6 +13,8 @@ test.each([
   ['The Shed, 1234 Broadway, Nashville, TN', 'The Shed', '1234 Broadway', 'Nashville'],
   ['The Porch (412 Elm St), Nashville, TN', 'The Porch', '412 Elm St', 'Nashville'],
   ['The Shed (upstairs), 1 Oak St, Suite 1200, Unity, ME', 'The Shed (upstairs)', '1 Oak St', 'Unity'],
+  ['The Porch – 412 Elm St, Nashville, TN', 'The Porch', '412 Elm St', 'Nashville'],
+  ['The Porch (412 Elm St, Leeds)', 'The Porch', '412 Elm St', 'Leeds'],
   ['Studio 54, Berlin', 'Studio 54', undefined, 'Berlin'],
 ])('the street of %j is never its venue’s name', (location, venue, address, town) => {
   const place = splitLocation(location);

@@ -16,6 +16,16 @@ describe('dates', () => {
     expect(await entriesOf(dated(date))).toMatchObject([{ start: '2027-03-19T20:00', timeTba: true, problem: undefined }]);
   });
 
+  // prettier-ignore
+  test.each([
+    '3/19/27 - 3/21/27', '3.19.27-3.21.27', '3/19 & 3/20', '2027-03-19 to 2027-03-21', 'Fri 19 March - Sat 20 March',
+    '19 March – 2 April 2027', '19 March – 2 January 2028',
+  ])('%s is listed on its first day, with no time and a note', async (dates) => {
+    expect(await entriesOf(dated(dates))).toMatchObject([
+      { start: '2027-03-19T20:00', timeTba: true, notes: [`It is listed on the first day of “${dates}”.`] },
+    ]);
+  });
+
   test('one date that reads only one way settles the whole column, whatever was answered before', async () => {
     expect(await daysOf(dated('3/4/2027', '25/4/2027'), { dateOrder: 'monthFirst' })).toEqual([
       '2027-04-03',
@@ -107,6 +117,12 @@ describe('times', () => {
     ['Doors 7 / Show 8', '12T19:00 12T20:00 -'],
     ['7pm doors, 8pm show', '12T19:00 12T20:00 -'],
     ['8pm (doors 7)', '12T19:00 12T20:00 -'],
+    ['Soundcheck 5pm, Doors 7pm, Show 8:30pm', '12T19:00 12T20:30 -'],
+    ['Load in 5 show 9', '- 12T21:00 -'],
+    ['5pm load-in, 9pm show', '- 12T21:00 -'],
+    ['9pm (load in at 5)', '- 12T21:00 -'],
+    ['2 sets from 9', '- 12T21:00 -'],
+    ['9 until 11', '- 12T21:00 12T23:00'],
   ])('%s', async (cell, times) => {
     expect(await timesOf('Time', cell)).toBe(times);
   });
@@ -120,6 +136,19 @@ describe('times', () => {
   ])('doors, show and end columns: %j', async (cells, times) => {
     expect(await timesOf('Doors\tShow\tEnd', cells)).toBe(times);
   });
+
+  test.each(['2 sets', 'until 11pm', 'Load-in 4pm'])('%s is no start', async (cell) => {
+    expect(await entriesOf(sheet('Date,Time', `2027-03-12,${cell}`))).toMatchObject([
+      { timeTba: true, notes: [`“${cell}” was not taken as a start time.`] },
+    ]);
+  });
+
+  test.each(['3/19/27 - 9pm', '3/19/27 - 9-11', '19.3.27 - 21.00', 'Mar 19 - 9:00'])(
+    '%s starts at nine',
+    async (cell) => {
+      expect(await startsOf(dated(cell))).toEqual(['2027-03-19T21:00']);
+    },
+  );
 
   test('in a 24-hour column 11:00 is the morning, and 7:30 still the evening', async () => {
     const file = sheet(

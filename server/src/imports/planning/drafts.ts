@@ -94,8 +94,8 @@ export function drafterFor(owner: UserRow, reading: Reading, startTime: Clock | 
     const keepsPlace = applied && (isAsApplied || !isDeepStrictEqual(standing?.place, applied.terms.place));
     const zone =
       (correction?.place ?? (keepsPlace ? live : spot.place))?.timeZone ??
-      entry.zone ??
-      reading.options.zone ??
+      (entry.zone === 'UTC' ? undefined : entry.zone) ??
+      reading.homeZone ??
       'UTC';
 
     const read = applied && isAsApplied ? applied.terms : termsOfEntry(entry, spot, owner, zone);

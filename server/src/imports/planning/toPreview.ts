@@ -64,7 +64,7 @@ export async function toPreview({
       rsvpCount,
       reason,
     })),
-    outsideWindow: reading.outsideWindow + reading.entries.length - steps.length,
+    outsideWindow: reading.outsideKeys.length + reading.entries.length - steps.length,
     columns: reading.columns,
     dateQuestion: reading.dateQuestion ?? null,
     dateOrder: reading.options.dateOrder ?? null,

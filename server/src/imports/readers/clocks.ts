@@ -29,6 +29,15 @@ const AND = /^ ?(?:&|and) ?$/i;
 const DOORS_BEFORE = /\b(?:doors?(?: open)?|einlass)\W*(?:at |from )?$/i;
 const DOORS_AFTER = /^[ (]*doors?\b/i;
 const SHOW_BEFORE = /\b(?:show|music|starts?)\W*(?:at |from )?$/i;
+const BACKSTAGE = String.raw`(?:load[ -]?in|get[ -]in|sound ?check|set[ -]?up|arriv(?:e|al)|call)\b`;
+const SOME_CLOCK = String.raw`\d[\d:.]*(?: ?[ap]\.?m?\b\.?)?`;
+const THEN_CLOCK = `[ :@-]*(?:at )?${SOME_CLOCK}`;
+/** "5pm load-in", "soundcheck at 6" and "2 sets" */
+const NOT_FOR_FANS = new RegExp(
+  String.raw`^${SOME_CLOCK}[ (]*${BACKSTAGE}(?!${THEN_CLOCK})|\b${BACKSTAGE}${THEN_CLOCK}|(?<![\d:.])\d (?:sets?|hours?)\b`,
+  'gi',
+);
+const END_BEFORE = /(?:\buntil|^['’]?till?) $/i;
 const NUMBERED =
   /\b(?:vol|volume|part|pt|no|round|week|jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec)\.? $|\/$/i;
 
@@ -73,15 +82,15 @@ function assignRoles(mentions: Mention[]): WrittenClocks {
       DOORS_BEFORE.test(before) ||
       (labelsFollow && DOORS_AFTER.test(after) && !/^\W*doors? (?:at )?\d[^a-z]*(?:[ap]m)?\W*$/i.test(after)),
   );
-  const [start, next] = mentions.filter((mention) => mention !== doors);
-  return { doors, start, end: next && UP_TO.test(next.before) ? next : undefined };
+  const end = mentions.find(({ before }) => END_BEFORE.test(before));
+  const [start, next] = mentions.filter((mention) => mention !== doors && mention !== end);
+  return { doors, start, end: next && UP_TO.test(next.before) ? next : end };
 }
 
 /** The times in a text that is meant to hold them: "8", "9-1", "1930", "Doors 7 / Show 8". */
 export function clocksInCell(cell: string): WrittenClocks {
-  return assignRoles(
-    mentionsIn(cell.replace(/ish\b/i, '').replace(/(?<![\d:.])(\d\d?)([0-5]\d)(?!\d)/g, '$1:$2')),
-  );
+  const withColons = cell.replace(/ish\b/i, '').replace(/(?<![\d:.])(\d\d?)([0-5]\d)(?!\d)/g, '$1:$2');
+  return assignRoles(mentionsIn(withColons.replace(NOT_FOR_FANS, '')));
 }
 
 /** The times in a title, where most numbers are something else. */

@@ -80,7 +80,7 @@ export class EntryList {
     });
   }
 
-  gathered(): Pick<Listings, 'entries' | 'outsideWindow' | 'outsideKeys'> {
-    return { entries: this.entries, outsideWindow: this.outsideKeys.length, outsideKeys: this.outsideKeys };
+  gathered(): Pick<Listings, 'entries' | 'outsideKeys' | 'homeZone'> {
+    return { entries: this.entries, outsideKeys: this.outsideKeys, homeZone: this.options.zone };
   }
 }

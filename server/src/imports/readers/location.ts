@@ -22,12 +22,16 @@ const isPlainlyStreet = (part: string) =>
   (NUMBER_FIRST.test(part) && STREET_WORD.test(part)) ||
   (NUMBER_LAST.test(part) && STREET_BEFORE_NUMBER.test(part));
 
-/** A street in brackets is a part of its own, and the number of "Calle Mayor, 5" is not. */
+/** A street or "Austin, TX" is a part of its own however it is set off, and the number of "Calle Mayor, 5" is not. */
 const partsOf = (text: string) =>
   text
-    .replace(/ \(([^()]+)\)/, (whole, inner: string) => (isPlainlyStreet(inner) ? `, ${inner}` : whole))
+    .replace(/^([^,]+, [A-Z]{2,3}) [-–—|@] (.+)/, '$2, $1')
+    .replace(/ [-–—|@] (?=[^,]+, [A-Z]{2,3}$)(?!.* [-–—|@] )/, ', ')
+    .replace(/ \(([^()]+)\)/, (whole, inner: string) =>
+      isPlainlyStreet(inner.replace(/,.*/, '')) || /, [A-Z]{2,3}$/.test(inner) ? `, ${inner}` : whole,
+    )
     .replace(/(?<=\p{L}), (?=\d{1,3}[a-z]?, \d{4})/iu, ' ')
-    .split(/ ?, ?|(?:^| )[-@] (?=\d)/)
+    .split(/ ?, ?|(?:^| )[-–—|@] (?=\d)/)
     .filter(Boolean);
 
 function streetIndex(parts: string[], venueIsKnown: boolean): number {

@@ -9,17 +9,20 @@ const NOT_YET = String.raw`(?:do not|don['’]?t) (?:announce|publish)|not (?:ye
 const MARKER_WORDS: [Marker, string][] = [
   ['cancelled', `(?:(?:show|event|gig) )?cancell?ed${BECAUSE}|abgesagt|annulée?|cancelad[oa]`],
   ['soldOut', 'sold[ -]?out|ausverkauft'],
-  ['postponed', String.raw`postponed(?: (?:to|until|till) [\w/., ]{1,20})?${BECAUSE}`],
+  [
+    'postponed',
+    String.raw`postponed(?: (?:to|until|till) [\w/., ]{1,20})?${BECAUSE}|rescheduled to [\w/., ]{1,20}`,
+  ],
   [
     'tentative',
-    String.raw`tentative|unconfirmed|tbc|pencill?ed(?: in)?|(?:on |\d(?:st|nd|rd|th) )?hold(?: #?\d)?`,
+    String.raw`tentative|unconfirmed|not confirmed|tbc|pencill?ed(?: in)?|(?:on |\d(?:st|nd|rd|th) )?hold(?: #?\d)?`,
   ],
   ['unannounced', String.raw`(?:${NOT_YET}|embargoed)(?: yet| (?:until|till|before) [\w/., ]{1,20})?`],
-  ['private', 'private'],
+  ['private', 'private|buy-?out'],
 ];
 
 const PREMISES =
-  'we|venue|bar|pub|club|cafe|taproom|brewery|hall|shop|kitchen|offices?|cent(?:er|re)|building';
+  'we|venue|bar|pub|club|cafe|taproom|brewery|hall|shop|store|restaurant|winery|theat(?:er|re)|kitchen|offices?|cent(?:er|re)|building';
 const PRIVATE_OCCASIONS =
   'event|party|hire|function|booking|rental|show|gig|concert|wedding|reception|meeting|appointment';
 const DO_NOT_ANNOUNCE = /\b(?:do not|don['’]?t) announce\b/i;
@@ -33,7 +36,7 @@ const TELLING_PHRASES: [Marker, RegExp][] = [
   ['unannounced', DO_NOT_ANNOUNCE],
   ['tentative', /^(?:hold for|\d(?:st|nd|rd|th) hold)\b/i],
   ['tentative', /(?<!\b(?:to|take|a|the)) hold\)?$/],
-  ['tentative', /^(?:open(?: date)?|avail(?:able)?|unbooked|busy|blocked)$/i],
+  ['unbooked', /^(?:open(?: date)?|avail(?:able)?|unbooked|busy|blocked|tb[ad]|n\/a|[-–—?]+)$/i],
   ['closure', /\b(?:open|opening|regular|holiday) hours\b/i],
   [
     'closure',
@@ -60,11 +63,11 @@ const WHOLLY_MARKER = new RegExp(`^(?:${WORDS})$`, 'i');
 // Capitals set a word off only beside a word that is not in capitals: "CANCELLED PLANS" is a name.
 const SHOUTED = 'CANCELL?ED|SOLD[ -]?OUT|POSTPONED|TENTATIVE|HOLD';
 const SET_OFF_BY_CAPITALS = new RegExp(
-  String.raw`^(${SHOUTED})(?: DUE TO [A-Z]+)?[ -](?=\p{Lu}\p{Ll})|(?<=\p{Lu}\p{Ll}+)(?<!\b(?:Almost|Nearly|Not))[ -](${SHOUTED})!*$`,
+  String.raw`^\**(${SHOUTED})(?: DUE TO [A-Z]+)?(?:-| (?=\p{Lu}\p{Ll}))|(?:(?<=\p{Ll}\W?)-|(?<=\p{Lu}\p{Ll}+)(?<!\b(?:Almost|Nearly|Not)) )(${SHOUTED})[!*]*$`,
   'u',
 );
 const WORTH_A_LOOK =
-  /cancel|sold|postpon|tentat|confirm|tbc|pencil|hold|announc|publish|embargo|private|clos|abges|annul|ausver|hours|^(?:dark|off|day|travel|no |open|avail|unbooked|busy|blocked)/i;
+  /cancel|sold|postpon|resched|tentat|confirm|tbc|pencil|hold|announc|publish|embargo|private|buy|clos|abges|annul|ausver|hours|^(?:dark|off|day|travel|no |open|avail|unbooked|busy|blocked|tb|n\/a|[-–—?])/i;
 
 function markerOf(captures: unknown[]): Marker[] {
   return MARKER_WORDS.filter((_, index) => captures[index] !== undefined).map(([marker]) => marker);
@@ -119,6 +122,7 @@ const WITHHELD: Withheld[] = [
   { kind: 'tentative', reason: 'Tentative or on hold' },
   { kind: 'postponed', reason: 'Postponed' },
   { kind: 'closure', reason: 'Looks like a closure, not a show' },
+  { kind: 'unbooked', reason: 'Nothing seems to be booked yet' },
   { kind: 'allDayRepeat', reason: 'Repeats all day with no time, like a drink offer' },
 ];
 

@@ -29,7 +29,8 @@ export interface ListedPlace {
 }
 
 /** `private` is never published. The rest are left out unless the owner ticks them. */
-export type WithheldKind = 'private' | 'tentative' | 'unannounced' | 'postponed' | 'closure' | 'allDayRepeat';
+export type WithheldKind =
+  'private' | 'tentative' | 'unbooked' | 'unannounced' | 'postponed' | 'closure' | 'allDayRepeat';
 
 export interface Withheld {
   kind: WithheldKind;
@@ -88,10 +89,13 @@ export interface Listings {
    * entries that are inside the window in some zone, since only their place can settle that.
    */
   entries: ListingEntry[];
-  /** Single entries before or after the window. A rule's dates out there are never worked out. */
-  outsideWindow: number;
-  /** Their keys, which tell a show that was moved out of the window from one that is gone from the file. */
+  /**
+   * Single entries before or after the window, which tell a show that was moved there from one that is gone from
+   * the file. A rule's dates out there are never worked out.
+   */
   outsideKeys: string[];
+  /** The owner's zone, or else the one that the calendar says it is kept in. */
+  homeZone: string | undefined;
   /** Empty for a calendar. */
   columns: SheetColumn[];
   /** While this is open, the rows that read both ways have a `problem` and no start. */

@@ -32,8 +32,9 @@ function definedOffsets(definition: Component | undefined): Offsets | undefined 
 export function calendarZones(file: CalendarFile, { zone: ownZone, now }: ReadOptions): CalendarZones {
   const definitions = new Map(file.zones.map((definition) => [definition.value('TZID'), definition]));
   const named = zoneLookup((name) => ({ ownZone, now, offsets: definedOffsets(definitions.get(name)) }));
-  const [firstDefined = ''] = definitions.keys();
-  return { named, home: ownZone ?? named(file.calendar.value('X-WR-TIMEZONE') || firstDefined) };
+  const zoneOf = (event?: Component) => event?.parameter('DTSTART', 'tzid');
+  const [firstNamed = zoneOf(file.events.find(zoneOf)) ?? ''] = definitions.keys();
+  return { named, home: ownZone ?? named(file.calendar.value('X-WR-TIMEZONE') || firstNamed) };
 }
 
 const STAMP =

@@ -4,7 +4,7 @@ import { stated } from '../location';
 import { plainLine, shorten } from '../text';
 import { weekdayNamed } from './dateWords';
 import { filledCount } from './grid';
-import { fieldOfHeader } from './headers';
+import { fieldOfHeader, isOfTheShow } from './headers';
 import type { Table } from './table';
 import { looksLikeDate } from './writtenDates';
 
@@ -25,6 +25,8 @@ const mostly = ({ cells }: Pick<Column, 'cells'>, test: (cell: string) => boolea
 
 const isLink = (cell: string) => /^(?:https?:|www\.)|^\S+\.[a-z]{2,}(?:\/|$)/i.test(cell);
 const isMoney = (cell: string) => /[$£€]|^free\b/i.test(cell);
+const isAmount = (cell: string) => isMoney(cell) || /^\d{1,3}(?:[.,]\d\d?)?(?: \w{2,3})?$/.test(cell);
+const hasFigure = (cell: string) => /\d/.test(cell);
 const isWeekday = (cell: string) => weekdayNamed(cell) !== undefined;
 const isClock = (cell: string) =>
   /^(?:doors\W*)?\d\d?(?:[:h]\d\d|h\b|(?:\.\d\d)?(?: ?[-–] ?[\d:]+)? ?[ap]\.?m\b)(?! (?!doors)\p{L}{4})/iu.test(
@@ -47,6 +49,7 @@ function refined(
     case 'time':
     case 'day':
       if (mostly(column, isWeekday)) return 'weekday';
+      if (/^from$/i.test(column.name) && !mostly(column, hasFigure)) return undefined;
       return mostly(column, (cell) => looksLikeDate(cell) && !/^\d\d?\/\d\d?$/.test(cell)) ? 'date' : field;
     case 'date':
       return mostly(column, isClock) ? 'time' : field;
@@ -57,6 +60,8 @@ function refined(
     case 'ticketUrl':
       return mostly(column, isMoney) ? 'price' : field;
     case 'price':
+      // To a booker, advancing a show is settling its details.
+      if (/^adv\w*\W*$/i.test(column.name) && !mostly(column, isAmount)) return undefined;
       return mostly(column, (cell) => isLink(cell) || /^(?:yes|no)$/i.test(cell)) ? undefined : field;
     case 'imageUrl':
       return column.cells.length === 0 || column.cells.some(isLink) ? field : undefined;
@@ -99,6 +104,12 @@ function fillByContent(columns: Column[], hasHeader: boolean): void {
   if (lacks('lineup')) take('title', (cell) => /\p{L}/u.test(cell) && !isMoney(cell));
 }
 
+/** Of two columns for one field, the stronger claim has it, and then the one further left. */
+const claim = ({ name, field, cells, isChosen }: Column) =>
+  Number(isChosen) * 4 +
+  Number(cells.length > 0) * 2 +
+  Number((field === 'date' || field === 'time') && isOfTheShow(name));
+
 /** What each column holds: by the user's choice, then by its header, then by its content. */
 export function columnsOf(table: Table, mapping: ColumnMapping = {}): SheetColumn[] {
   const choices = new Map(Object.entries(mapping).map(([name, field]) => [name.toLowerCase(), field]));
@@ -117,7 +128,6 @@ export function columnsOf(table: Table, mapping: ColumnMapping = {}): SheetColum
       isChosen: chosen !== undefined,
     };
   });
-  const claim = (column: Column) => Number(column.isChosen) * 2 + Number(column.cells.length > 0);
   const taken = new Set<SheetField>();
   for (const column of columns.toSorted((a, b) => claim(b) - claim(a))) {
     if (!column.field || REPEATABLE.includes(column.field)) continue;

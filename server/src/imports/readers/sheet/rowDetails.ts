@@ -34,12 +34,17 @@ function lineupOf(row: ShowRow): string[] {
 }
 
 function placeOf(row: ShowRow): ListedPlace {
-  const venue = stated(splitMarkers(lineOf(row, 'venue')).title);
+  const [venueCell, location] = [
+    lineOf(row, 'venue'),
+    plainLine(cellOf(row, 'location').replace(/\n/g, ', ')),
+  ].map((cell) => stated(splitMarkers(cell).title));
   const [address, town] = [stated(lineOf(row, 'address')), stated(lineOf(row, 'town'))];
-  const located = splitLocation(
-    splitMarkers(plainLine(cellOf(row, 'location').replace(/\n/g, ', '))).title,
-    row.layout.indexes.venue !== undefined,
-  );
+  // Where no other cell says where it is, the venue's may: "The Cave, Chapel Hill, NC".
+  const saysAll = !(location ?? address ?? town) && /, | [-–] /.test(venueCell ?? '');
+  const venue = saysAll ? undefined : venueCell;
+  const located = saysAll
+    ? splitLocation(venueCell ?? '')
+    : splitLocation(location ?? '', row.layout.indexes.venue !== undefined);
   // An address or a town cell can run on to the region and the country.
   const area = town && /,| [A-Z]{2}$/.test(town) ? splitLocation(town, true) : { town };
   const whole = address && !town ? splitLocation(cellOf(row, 'address'), true) : {};

@@ -1,3 +1,4 @@
+import type { SheetField } from '@contract/sheets';
 import { foldText } from '@contract/text';
 import { stated } from '../location';
 import { splitMarkers, statusMarkers } from '../markers';
@@ -11,6 +12,16 @@ import type { Layout, ShowRow } from './rows';
 import { readWrittenDate } from './writtenDates';
 import { inferYears } from './years';
 
+const BILLING: SheetField[] = ['title', 'lineup', 'support'];
+const SIGNS_OF_A_BOOKING: SheetField[] = [
+  ...BILLING,
+  'venue',
+  'location',
+  'address',
+  'town',
+  'description',
+  'ticketUrl',
+];
 const YES = /^(?:y|yes|true|1|x|✓|✔️?|✅|done|ja|oui|s[ií])$/iu;
 const FREE_TEXT = /note|comment|remark/i;
 const NO = /^(?:n|no|false|0|not yet|nein|non)$/i;
@@ -33,7 +44,7 @@ export const markedVenueOf = (row: ShowRow): ReturnType<typeof splitMarkers> =>
   splitMarkers(stated(lineOf(row, 'venue') || lineOf(row, 'location')) ?? '');
 
 /** Reads what one table's rows say of their state. */
-export function markerReader({ table, columns }: Layout, now: number): (row: ShowRow) => Marker[] {
+export function markerReader({ table, columns, indexes }: Layout, now: number): (row: ShowRow) => Marker[] {
   // In a column of ticks and blanks, a blank means no.
   const isTicked = columns.map(({ field }, index) => {
     const cells =
@@ -44,9 +55,13 @@ export function markerReader({ table, columns }: Layout, now: number): (row: Sho
   });
   const saysNo = (text: string, index: number) => (text ? NO.test(text) : isTicked[index]);
   const ofTab = statusMarkers(table.tab.replace(/s$/i, ''));
+  const namesActs = columns.some(({ field, samples }) => BILLING.includes(field) && samples.length > 0);
+  const signs = SIGNS_OF_A_BOOKING.flatMap((field) => indexes[field] ?? []);
 
   return (row) => {
     const markers = [...ofTab];
+    // A booker fills in the dates and the usual times first, and the acts as they are booked.
+    if (namesActs && !signs.some((index) => row.cells[index])) markers.push('unbooked');
     for (const { header, text, index } of cellsOf(row, 'status')) {
       // Under "Confirmed?", yes is "confirmed" and no is "not confirmed".
       const asked = () => foldText(header).replace(/^is ?/, '');

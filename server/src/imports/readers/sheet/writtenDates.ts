@@ -34,7 +34,9 @@ const FORMS = [
 ].map((form) => new RegExp(`^${form}`, 'iu'));
 
 const LEADING_WORD = /^(\p{L}{2,12})[.,:\s–-]*(?:the |le |den )?/iu;
-const TRAILING_WORD = /^[\s,(–-]+(\p{L}{3,12})\.?\)?(?=$|[\s,–-]+\d)/u;
+// "9-11" and "7.30" after a date are times.
+const UP_TO_DATE = /^ ?(?:[-–—&+/]|to|and|thru|through) ?(?!\d\d?[-.]\d\d?(?![-.\d]))(.+)/i;
+const TRAILING_WORD = /^[\s,(–-]+(\p{L}{3,12})\.?\)?(?=$|[\s,–-]+\d(?!\d?(?:\/|(?:st|nd|rd|th)? \p{L}{3})))/u;
 
 function readBareDate(text: string, weekday: number | undefined): WrittenDate | undefined {
   for (const form of FORMS) {
@@ -46,16 +48,13 @@ function readBareDate(text: string, weekday: number | undefined): WrittenDate | 
     const rest = text.slice(found[0].length);
     const trailing = TRAILING_WORD.exec(rest);
     const weekdayAfter = weekdayNamedIn(trailing);
-    // "30 March – 2 April 2027" gives its year once.
-    const yearText =
-      year ?? /^ ?(?:[-–]|to) ?(?:\d\d?\w* \p{L}+|\p{L}+\.? \d\d?\w*),? (20\d\d)$/u.exec(rest)?.[1];
     return {
-      year: yearText === undefined ? undefined : fullYear(Number(yearText)),
+      year: year === undefined ? undefined : fullYear(Number(year)),
       month: monthNumber,
       day: Number(day),
       orderIsOpen: second !== undefined,
       weekday: weekday ?? weekdayAfter,
-      isRange: range !== undefined || yearText !== year,
+      isRange: range !== undefined,
       rest: trailing && weekdayAfter !== undefined ? rest.slice(trailing[0].length) : rest,
     };
   }
@@ -70,8 +69,7 @@ function fullYear(year: number): number {
   return year + (year < 70 ? 2000 : 1900);
 }
 
-/** The date with which a cell begins, if it begins with one. */
-export function readWrittenDate(cell: string): WrittenDate | undefined {
+function readOneDate(cell: string): WrittenDate | undefined {
   if (!/^.{0,30}\d/.test(cell)) return undefined;
   const leading = LEADING_WORD.exec(cell);
   const weekday = weekdayNamedIn(leading);
@@ -85,6 +83,23 @@ export function readWrittenDate(cell: string): WrittenDate | undefined {
   const afterWeekday =
     opensWithWeekday && !isAlsoMonth ? readBareDate(cell.slice(leading[0].length), weekday) : undefined;
   return afterWeekday ?? readBareDate(cell, undefined);
+}
+
+/** The date with which a cell begins, if it begins with one. Of "3/12/27 - 3/14/27" it is the first. */
+export function readWrittenDate(cell: string): WrittenDate | undefined {
+  const first = readOneDate(cell);
+  const onward = first?.rest && UP_TO_DATE.exec(first.rest)?.[1];
+  const last = onward ? readOneDate(onward) : undefined;
+  // In "12 March - 7/8pm" the two are not spelled alike.
+  if (!first || first.orderIsOpen !== last?.orderIsOpen) return first;
+  // "30 December – 2 January 2028" gives its year once.
+  const turnsYear = !first.orderIsOpen && last.month < first.month;
+  return {
+    ...first,
+    year: first.year ?? (last.year && last.year - Number(turnsYear)),
+    isRange: true,
+    rest: last.rest,
+  };
 }
 
 /** "9-1" and "7.30" could as well be times, and "10/12" a price: they are dates only in a column of dates. */
