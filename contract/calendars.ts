@@ -88,7 +88,7 @@ const joinRequestSchema = z.object({
   /** Of a series, the first date that waits. */
   show: showSchema,
   dates: z.number(),
-  /** The titles that my calendar already has on that night. */
+  /** The titles that my calendar already has on that night, or on any night of a series. */
   alsoThatNight: z.array(z.string()),
 });
 export type JoinRequest = z.infer<typeof joinRequestSchema>;

@@ -67,6 +67,8 @@ export type NewShow = z.infer<typeof newShowSchema>;
 export const showEditSchema = showFieldsSchema.partial().extend({
   /** The version that the editor read. A stale one is refused with a 409. */
   version: z.int('Version must be a whole number').optional(),
+  /** Named here so that a new rule is refused, where an unknown field would be ignored. */
+  repeat: z.null('An edit cannot change how a show repeats. Delete its dates and post it again').optional(),
 });
 export type ShowEdit = z.infer<typeof showEditSchema>;
 

@@ -1,6 +1,8 @@
 import type { JoinRequest, JoinRequests } from '@contract/calendars';
+import { groupBy } from '@contract/lists';
 import { SHOW_LIMITS } from '@contract/showInput';
 import { dayOf, msToWallTime, shiftDay } from '@contract/time';
+import type { Day } from '@contract/time';
 import type { Viewer } from '../accounts/sessions';
 import { findUsers, toProfile } from '../accounts/users';
 import type { Scope } from '../context';
@@ -10,16 +12,17 @@ import { calendarEntries } from './entries';
 
 const MOST_LISTED = 50;
 
-interface Waiting extends Pick<JoinRequest, 'kind' | 'dates'> {
+interface Waiting extends Pick<JoinRequest, 'kind'> {
   id: string;
   senderId: string;
   startsAt: number;
+  nights: Day[];
 }
 
 const showsGoingAhead = ({ db, now }: Scope) =>
   db
     .selectFrom('shows')
-    .select(['shows.id', 'shows.startsAt'])
+    .select(['shows.id', 'shows.startsAt', 'night'])
     .where('cancelled', '=', 0)
     .where('shows.hidden', '=', 0)
     .where('overAt', '>=', now());
@@ -33,12 +36,10 @@ async function waitingForCalendar(scope: Scope, venueId: string): Promise<Waitin
     .where('night', '>=', shiftDay(dayOf(msToWallTime(scope.now())), -SHOW_LIMITS.days))
     .orderBy('startsAt')
     .execute();
-  const requests = new Map<string, Waiting>();
-  for (const { seriesId, ...date } of dates) {
-    const request = requests.get(seriesId ?? date.id) ?? { ...date, kind: 'calendar', dates: 0 };
-    requests.set(seriesId ?? date.id, { ...request, dates: request.dates + 1 });
-  }
-  return [...requests.values()];
+  return [...groupBy(dates, ({ id, seriesId }) => seriesId ?? id).values()].flatMap((group) => {
+    const [first] = group;
+    return first ? { ...first, kind: 'calendar', nights: group.map(({ night }) => night) } : [];
+  });
 }
 
 async function waitingForLineups(scope: Scope, ownerId: string): Promise<Waiting[]> {
@@ -53,7 +54,16 @@ async function waitingForLineups(scope: Scope, ownerId: string): Promise<Waiting
     .where('users.hidden', '=', 0)
     .where('showBands.userId', 'is', null)
     .execute();
-  return requests.map((request) => ({ ...request, kind: 'lineup', dates: 1 }));
+  return requests.map((request) => ({ ...request, kind: 'lineup', nights: [request.night] }));
+}
+
+async function titlesBookedOn(scope: Scope, viewer: Viewer, { id, nights }: Waiting): Promise<string[]> {
+  const [first = '', last = ''] = [nights[0], nights.at(-1)];
+  const entries = await calendarEntries(scope, viewer, viewer.id, { first, last });
+  const booked = entries.filter(
+    (entry) => entry.id !== id && !entry.cancelled && nights.includes(entry.night),
+  );
+  return [...new Set(booked.map(({ title }) => title))];
 }
 
 export async function listRequests(scope: Scope, viewer: Viewer): Promise<JoinRequests> {
@@ -72,15 +82,18 @@ export async function listRequests(scope: Scope, viewer: Viewer): Promise<JoinRe
   );
 
   const requests: JoinRequest[] = [];
-  for (const { kind, dates, id, senderId } of listed) {
+  for (const request of listed) {
+    const { kind, nights, id, senderId } = request;
     const [stored, sender] = [shows.get(id), senders.get(senderId)];
     if (!stored || !sender) continue;
-    const show = toShow(stored);
-    const booked = await calendarEntries(scope, viewer, viewer.id, { first: show.night, last: show.night });
-    const alsoThatNight = booked
-      .filter((entry) => entry.id !== id && !entry.cancelled)
-      .map(({ title }) => title);
-    requests.push({ kind, from: toProfile(sender), show, dates, alsoThatNight });
+    const alsoThatNight = await titlesBookedOn(scope, viewer, request);
+    requests.push({
+      kind,
+      from: toProfile(sender),
+      show: toShow(stored),
+      dates: nights.length,
+      alsoThatNight,
+    });
   }
   return { requests, count: waiting.length };
 }

@@ -1,5 +1,5 @@
 import { nightOf } from '@contract/nights';
-import type { ShowEdit } from '@contract/showInput';
+import type { ShowFields } from '@contract/showInput';
 import { DAY_MS, msToWallTime, namesInstant, shiftWallTime, wallTimeToMs } from '@contract/time';
 import type { Day, WallTime } from '@contract/time';
 import { timesIn } from '../shows/timing';
@@ -38,7 +38,7 @@ export function wallTimesOn(night: Day, { startsAt, endsAt, doorsAt }: Hours): W
 }
 
 /** The times as they were typed. On the night when the clocks skip 02:30, the drafted show says 03:30. */
-export function typedWallTimes(drafted: WallTimes, typed: ShowEdit): WallTimes {
+export function typedWallTimes(drafted: WallTimes, typed: Partial<ShowFields>): WallTimes {
   const asTyped = (time?: string | null) => (time && !namesInstant(time) ? time.slice(0, 16) : undefined);
   return {
     startsAtLocal: asTyped(typed.startsAt) ?? drafted.startsAtLocal,

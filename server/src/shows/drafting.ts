@@ -60,6 +60,7 @@ export async function draftEdit(scope: Scope, show: StoredShow, edit: ShowEdit):
     genres,
     venueId,
     version,
+    repeat,
     ...plain
   } = edit;
   const edited = { ...show, ...plain };

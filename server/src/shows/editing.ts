@@ -1,7 +1,7 @@
 import { HOST_EDITS, roleIn } from '@contract/calendars';
-import { wallTimeOnNight } from '@contract/nights';
+import { nightOf, wallTimeOnNight } from '@contract/nights';
 import type { ShowEdit } from '@contract/showInput';
-import { DAY_MS, clockOf } from '@contract/time';
+import { clockOf } from '@contract/time';
 import type { Day } from '@contract/time';
 import type { Viewer } from '../accounts/sessions';
 import { saveListings, withConsent, withVenue } from '../calendars/venueLink';
@@ -48,8 +48,8 @@ export async function editShow(
   checkEditable(before, viewer, edit);
   const isOwner = before.ownerId === viewer.id;
   const after = await withVenue(work, viewer, { before, after: await draftEdit(work, before, edit) }, edit);
-  if (!isOwner && Math.abs(after.startsAt - before.startsAt) >= DAY_MS) {
-    throw invalid({ startsAt: 'Only the account that posted a show can move it to another date' });
+  if (!isOwner && nightOf(after.startsAtLocal) !== nightOf(before.startsAtLocal)) {
+    throw invalid({ startsAt: 'Only the account that posted a show can move it to another night' });
   }
   const save = async (writes: ShowWrite[]) =>
     asSaved(

@@ -1,3 +1,4 @@
+import { overAt, phaseOf } from '@contract/nights';
 import { timeOrderErrors } from '@contract/showInput';
 import type { ShowEdit, ShowFields } from '@contract/showInput';
 import { isoOf, shiftWallTime, wallTimeToMs } from '@contract/time';
@@ -45,10 +46,16 @@ export function editedTimes(
   return timesIn(timeZone, { startsAt, endsAt, doorsAt });
 }
 
+/** A start that has passed can be corrected, but a slip in the date must not make a show that is on vanish. */
+function mayHaveStarted(before: ShowTimes, after: ShowTimes, now: number): boolean {
+  const phase = phaseOf(before, now);
+  return phase === 'past' || (phase === 'onNow' && overAt(after) > before.startsAt);
+}
+
 export function checkTimes(show: ShowTimes & { timeZone: string }, now: number, before?: ShowTimes): void {
   const doorsAt = show.doorsAtLocal === null ? null : instantOf(show.doorsAtLocal, show.timeZone);
   const errors = timeOrderErrors(show.startsAt, show.endsAt, doorsAt);
-  const hadStarted = before !== undefined && before.startsAt <= now;
-  if (show.startsAt <= now && !hadStarted) errors.startsAt = 'Start must be in the future';
+  if (show.startsAt <= now && !(before && mayHaveStarted(before, show, now)))
+    errors.startsAt = 'Start must be in the future';
   if (Object.keys(errors).length > 0) throw invalid(errors);
 }

@@ -58,6 +58,14 @@ test('a band’s show is in the feed at once, and on the calendar only while the
   ]);
 });
 
+test('a request for a series names what is booked on any of its nights', async () => {
+  const { venue, band, placeId } = await bandAndVenue();
+  await postSeries(venue, 'FREQ=WEEKLY;COUNT=2', { title: 'Quiz', startsAt: '2027-02-12T18:00' });
+  await venue.postShow({ title: 'In Between', startsAt: '2027-02-13T20:00' });
+  await postSeries(band, 'FREQ=WEEKLY;COUNT=3', { placeId });
+  expect(await requestsOf(venue)).toMatchObject([{ dates: 3, alsoThatNight: ['Quiz'] }]);
+});
+
 test('only the venue that was asked can answer, and only a venue can be asked', async () => {
   const { server, venue, band, ask } = await bandAndVenue();
   const show = await ask();
@@ -89,9 +97,10 @@ test('accepting lets the venue correct the times and mark it sold out, and no mo
     await venue.patch(path, { title: 'Ours' }),
     await venue.post(`${path}/cancel`),
     await venue.delete(path),
-    await venue.patch(path, { startsAt: '2027-02-13T21:00' }),
+    await venue.patch(path, { startsAt: '2027-02-13T19:00' }),
+    await venue.patch(path, { startsAt: '2027-02-12T00:30' }),
   ];
-  expect(each(refused, 'status')).toEqual([403, 403, 403, 422]);
+  expect(each(refused, 'status')).toEqual([403, 403, 403, 422, 422]);
   expect((await messagesOf(band)).slice(1)).toEqual([
     'The Cellar corrected the times of First Coat',
     'The Cellar marked First Coat sold out',

@@ -116,6 +116,15 @@ test('a shift that would put two dates on one night is refused whole', async () 
   expect(each(await datesOf(venue), 'night')).toEqual(each(dates, 'night'));
 });
 
+test('an edit that gives a new rule is refused whole', async () => {
+  const { venue } = await openVenue();
+  const dates = await postSeries(venue, 'FREQ=WEEKLY;COUNT=2');
+  const edit = { title: 'Daily Mic', repeat: 'FREQ=DAILY' };
+  const refused = await venue.patch(`/shows/${dates[0].id}?scope=following`, edit);
+  expect(refused.body.error.fields.repeat).toContain('cannot change how a show repeats');
+  expect(await datesOf(venue)).toEqual(dates);
+});
+
 test('deleting later dates cancels those that people plan to attend', async () => {
   const { server, venue } = await openVenue();
   const fan = await signUp(server);

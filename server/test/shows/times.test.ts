@@ -82,7 +82,7 @@ test('a new start takes the doors and the end with it, and a new zone keeps the 
   });
 });
 
-test('a show that is on now can be edited, and a future one cannot be moved into the past', async () => {
+test('a show that is on now can be edited, and neither it nor a future one can be moved into the past', async () => {
   const { server, band } = await bandInJanuary();
   const { id } = await band.postShow({ startsAt: '2027-01-05T20:00' });
   expect(
@@ -92,6 +92,8 @@ test('a show that is on now can be edited, and a future one cannot be moved into
   server.setClock('2027-01-05T21:00:00-06:00');
   const edit = await band.patch(`/shows/${id}`, { startsAt: '2027-01-05T20:00', endsAt: '2027-01-06T02:00' });
   expect(edit.body.endsAtLocal).toBe('2027-01-06T02:00');
+  const startAt = async (startsAt) => (await band.patch(`/shows/${id}`, { startsAt })).status;
+  expect([await startAt('2027-01-05T19:00'), await startAt('2027-01-04T19:00')]).toEqual([200, 422]);
 });
 
 test('after new zone rules a future show keeps its wall time', async () => {
