@@ -30,6 +30,8 @@ test.each([
   ['Soul Kitchen: All Vinyl', 'Soul Kitchen', 'All Vinyl'],
   ['Low Tide (Album Release)', 'Low Tide', 'Album Release'],
   ['Dancing with wolves 🐺', 'Dancing with wolves', ''],
+  ['The Cellar Presents: Gull + Moth', 'Gull', '+ Moth, presented by The Cellar'],
+  ['Past and Present Blues', 'Past and Present Blues', ''],
   ['Old-Time Jam 7:30', 'Old-Time Jam 7:30', ''],
 ])('"%s" is billed as "%s" over "%s"', (title, headline, support) => {
   expect(billingOf(title)).toEqual({ headline, support });

@@ -17,16 +17,27 @@ export type Layout = (billing: Billing, inks: Inks, chance: Chance) => string[];
 const UNPRINTABLE =
   /\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|\p{Variation_Selector}|\p{C}/gu;
 const BILLING_BREAK =
-  /(?<=.{3})(?:: | [-–—|•·] | (?=(?:w\/|\+ |\(|(?:feat|ft)\.? |featuring |presents? ))| (?=with \p{Lu}))/u;
+  /(?<=.{3})(?:: | [-–—|•·] | (?=(?:w\/|\+ |\(|(?:feat|ft)\.? |featuring ))| (?=with \p{Lu}))/u;
 
-export function billingOf(title: string): Billing {
-  const text =
-    title.replace(UNPRINTABLE, ' ').replace(/\s+/g, ' ').trim() || anyAscii(title).replace(/[:_]+/g, ' ');
+const PRESENTED = /^(.+?) (?:presents:?|present:) (.+)$/iu;
+
+function splitBilling(text: string): Billing {
   const found = BILLING_BREAK.exec(text);
   if (!found) return { headline: text, support: '' };
   return {
     headline: text.slice(0, found.index).replace(/,$/, ''),
     support: text.slice(found.index + found[0].length).replace(/^\(([^()]*)\)$/, '$1'),
+  };
+}
+
+export function billingOf(title: string): Billing {
+  const text =
+    title.replace(UNPRINTABLE, ' ').replace(/\s+/g, ' ').trim() || anyAscii(title).replace(/[:_]+/g, ' ');
+  const [, presenter, acts = text] = PRESENTED.exec(text) ?? [];
+  const { headline, support } = splitBilling(acts);
+  return {
+    headline,
+    support: [support, presenter && `presented by ${presenter}`].filter(Boolean).join(', '),
   };
 }
 
