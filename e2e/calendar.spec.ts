@@ -121,9 +121,9 @@ test('a booker does a month while a fan’s open calendar and feed follow each s
     await day(booker, 17).click();
     await button(booker, 'Times').click();
     await field(booker, 'Start time').fill('21:00');
-    await button(booker, 'Save').click();
-    await booker.getByRole('radio', { name: /^This and later dates/ }).click();
-    await button(booker, 'Change 2 dates').click();
+    await booker.getByRole('radio', { name: 'This and later dates: 2 dates' }).click();
+    await expectAccessible(booker);
+    await button(booker, 'Save this and later dates').click();
     for (const date of [17, 24]) await everyoneSees(date, 'Open Mic, 21:00$');
     await everyoneSees(3, 'Open Mic, 19:30$');
     await expect(cards('21:00')).toHaveCount(2);

@@ -1,5 +1,7 @@
+import { writeFile } from 'node:fs/promises';
 import { shiftDay } from '../contract/time';
 import { NASHVILLE, signUp } from '../server/test/support/apiClient';
+import { runCommand } from '../server/test/support/serverProcess';
 import { button, chooseFiles, daysFromNow, field } from './postSteps';
 import { expect, expectAccessible, test } from './support/fixtures';
 
@@ -125,6 +127,23 @@ test('a band that picks a venue is offered the gig already listed there', async 
     { kind: 'lineup', from: { displayName: 'Gull' } },
   ]);
   expect(await listed(venue)).toHaveLength(1);
+});
+
+test('typing the name of an imported venue offers its address', async ({ server, openApp }, testInfo) => {
+  const file = testInfo.outputPath('venues.csv');
+  await writeFile(file, 'name,address,lat,lon\nThe Tuning Fork,48 Pitch Lane,36.1775,-86.7522\n');
+  await runCommand(['places', 'import', file], server.env);
+  const page = await openApp(await signUp(server, 'band'), {
+    path: '/post',
+    viewport: { width: 320, height: 568 },
+  });
+  await field(page, 'Venue name').fill('tuning');
+  const suggestion = page.getByRole('button', { name: /^The Tuning Fork/ });
+  await expect(suggestion).toBeInViewport({ ratio: 1 });
+  await suggestion.click();
+  await expect(field(page, 'Venue name')).toHaveValue('The Tuning Fork');
+  await expect(page.getByRole('button', { name: /^Address: 48 Pitch Lane/ })).toBeVisible();
+  await expect(suggestion).toBeHidden();
 });
 
 test('an edit over a newer one is refused, keeps the entries, and then sends only them', async ({

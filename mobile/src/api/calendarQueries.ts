@@ -9,12 +9,13 @@ import {
 } from '@contract/calendars';
 import type { SeriesAction } from '@contract/series';
 import type { Show } from '@contract/shows';
-import { type QueryKey, queryOptions, skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { newerOf, reportShow, type ShowChange, useLiveEvents, useLiveWatch } from '@/live';
 import { useMe } from '@/store/sessionStore';
 import { fetchClashes, fetchMonth, fetchRequests, fetchSeriesReach } from './calendarCalls';
 import { queryClient } from './queryClient';
+import { reload } from './reload';
 
 const CALENDARS_KEY = ['calendar'];
 
@@ -30,12 +31,6 @@ const requestsQuery = queryOptions({
   queryFn: ({ signal }) => fetchRequests(signal),
   meta: { offline: true },
 });
-
-/** A read that is under way may have missed the news, so it starts over. */
-async function reload(queryKey: QueryKey) {
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
-}
 
 function monthAfter(calendar: CalendarMonth, accountId: string, changes: ShowChange[]): CalendarMonth {
   const belongs = (show: Show) =>
@@ -61,7 +56,7 @@ function applyToMonths(accountId: string, changes: ShowChange[]) {
       ({ id, show }) => heldIds.has(id) || (show ? roleIn(show, accountId) : isLoading),
     );
     if (news.length === 0) continue;
-    if (isLoading) void reload(queryKey);
+    if (isLoading) reload(queryKey);
     if (calendar) queryClient.setQueryData(queryKey, monthAfter(calendar, accountId, news));
   }
 }
@@ -113,8 +108,8 @@ export const useShowChange = () =>
     onSuccess: (answer) => {
       reportShow(answer);
       // The answer names one date of a series, and the stream that brings the others may be down.
-      void reload(CALENDARS_KEY);
-      void reload(requestsQuery.queryKey);
+      reload(CALENDARS_KEY);
+      reload(requestsQuery.queryKey);
     },
   });
 

@@ -7,7 +7,9 @@ import {
   type Day,
   dayOf,
   endAfterStart,
+  HOUR_MS,
   shiftDay,
+  shiftWallTime,
   type WallTime,
   wallTimeOf,
   weekdayOf,
@@ -29,6 +31,12 @@ function startOf({ day, start, assumedStart }: Entries): WallTime | null {
 /** Doors at 23:30 for a start at 00:30 open on the date before. */
 const doorsFor = (start: WallTime, doors: Clock) =>
   doors <= clockOf(start) ? wallTimeOf(dayOf(start), doors) : wallTimeOnNight(nightOf(start), doors);
+
+const LIKELY_HOURS_FROM_START = { doors: -1, end: 3 };
+
+/** Where the picker of an empty field opens. */
+export const likelyClock = (field: 'doors' | 'end', start: WallTime): Clock =>
+  clockOf(shiftWallTime(start, LIKELY_HOURS_FROM_START[field] * HOUR_MS));
 
 export function timesOf(entries: Entries): Times | undefined {
   const { end, doors, daysToEnd } = entries;

@@ -2,6 +2,7 @@ import { shiftMonth } from '@contract/calendars';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { MarkIcon } from '@/components/calendar/DayTile';
 import { pickClock } from '../post/pickers';
 import { fill, launchApp, press, setOnline, signUp, startServer } from '../support/app';
 
@@ -68,9 +69,8 @@ test('a booker does a month', async () => {
   await pressDay(17);
   await press('Times');
   await pickClock('Start time', '00:30');
-  await press('Save');
-  await press(/^This and later dates/, 'radio');
-  await press(/^Change \d+ dates/);
+  await press(/^This and later dates: \d+ dates/, 'radio');
+  await press('Save this and later dates');
   await sees(24, 'Open Mic, 12:30');
   await sees(3, 'Open Mic, 7:30');
 
@@ -110,6 +110,18 @@ test('with large text a far-away fan gets a list, which follows the venue live a
   await launchApp({ at: `/people/${venue.id}` });
   await turnToMonth();
   expect(await screen.findByText('Sold out')).toBeOnTheScreen();
+});
+
+test('a day’s tile bears the marks of the flyer that it shows, and a travelling host’s rows name their towns', async () => {
+  const host = await signUp(await startServer(), 'venue');
+  const dropped = await host.postShow({ title: 'Dropped Out', startsAt: `${MONTH}-08T19:00` });
+  await host.post(`/shows/${dropped.id}/cancel`);
+  await host.postShow({ title: 'Stand-In', startsAt: `${MONTH}-08T20:00`, soldOut: true, at: LONDON });
+  await launchApp({ as: host, at: `/calendar?month=${MONTH}` });
+
+  const tile = await sees(8, '.*Dropped Out, .*Cancelled');
+  expect(tile.findAllByType(MarkIcon).map(({ props }) => props.mark)).toEqual(['Sold out']);
+  expect(screen.getByText('The Cellar, Nashville')).toBeOnTheScreen();
 });
 
 test('a band answers a request for its line-up, and takes its tag off another’s show', async () => {

@@ -12,13 +12,15 @@ export interface RowBehaviour {
   onManage?: (show: Show) => void;
 }
 
+export const placeWords = (show: Show): string => `${show.venueName}, ${townName(show.town)}`;
+
 function detailOf(show: Show, namesPlace: boolean): string {
   const acts = show.lineup.map(({ name }) => name).filter((name) => name !== show.title);
   return [
     show.venueId && !show.venueAccepted && 'Venue not confirmed',
     show.rsvpCount > 0 && `${show.rsvpCount} going`,
     show.seriesId && 'Repeats',
-    namesPlace ? `${show.venueName}, ${townName(show.town)}` : acts.join(', '),
+    namesPlace ? placeWords(show) : acts.join(', '),
   ]
     .filter(Boolean)
     .join(' · ');

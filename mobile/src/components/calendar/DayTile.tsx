@@ -1,4 +1,4 @@
-import type { Show } from '@contract/shows';
+import { isGoingAhead, type Show } from '@contract/shows';
 import { marksOf, type ShowMark } from '@contract/showWords';
 import type { Day } from '@contract/time';
 import { Pressable, View } from 'react-native';
@@ -20,9 +20,16 @@ export const MarkIcon = ({ mark }: { mark: ShowMark }) => (
   <Icon name={MARK_ICONS[mark]} size={14} tone={MARK_TONES[mark]} />
 );
 
-export const marksAmong = (shows: Show[], now: number): ShowMark[] => [
-  ...new Set(shows.flatMap((show) => marksOf(show, now))),
-];
+/** The show that stands for its night. Only its own marks go on its flyer, so a stand-in never looks cancelled. */
+const coverOf = (shows: Show[], now: number) =>
+  shows.find((show) => isGoingAhead(show, now)) ??
+  shows.find(({ status }) => status === 'active') ??
+  shows[0];
+
+export function marksOnTile(shows: Show[], now: number): ShowMark[] {
+  const cover = coverOf(shows, now);
+  return cover ? marksOf(cover, now) : [];
+}
 
 interface Props {
   night: Day;
@@ -46,8 +53,8 @@ function labelOf({ night, shows, now, tonight, invitation }: Props): string {
 
 export function DayTile(props: Props) {
   const { night, shows, now, tonight, invitation, isChosen, onPress } = props;
-  const cover = shows.find(({ status }) => status === 'active') ?? shows[0];
-  const marks = marksAmong(shows, now);
+  const cover = coverOf(shows, now);
+  const marks = marksOnTile(shows, now);
   const isPast = night < tonight;
   const isLit = isChosen ?? night === tonight;
   return (

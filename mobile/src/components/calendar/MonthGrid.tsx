@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { GUTTER, Skeleton, Text, usePageWidth } from '@/design-system';
 import { useNow } from '@/hooks/useNow';
 import { firstWeekday } from '@/platform/firstWeekday';
-import { DayTile, MarkIcon, marksAmong, THUMBNAIL } from './DayTile';
+import { DayTile, MarkIcon, marksOnTile, THUMBNAIL } from './DayTile';
 import { sayWeekday, showsByNight, weeksOf } from './monthLayout';
 import type { MonthPages } from './useMonthPages';
 
@@ -24,7 +24,7 @@ export function MonthGrid({ month, tonight, shows, tileFor }: Props) {
   const now = useNow();
   const weeks = weeksOf(month, firstWeekday());
   const nights = showsByNight(shows ?? []);
-  const marks = marksAmong(shows ?? [], now);
+  const marks = [...new Set([...nights.values()].flatMap((own) => marksOnTile(own, now)))];
   // On a small phone the grid spreads into the gutters, so that each day stays wide enough for a thumb.
   const overhang = Math.max(TILE_PADDING, GUTTER - (usePageWidth() - NARROWEST_WEEK) / 2);
 
@@ -42,8 +42,8 @@ export function MonthGrid({ month, tonight, shows, tileFor }: Props) {
 
   return (
     <View className="gap-2">
-      <View style={{ marginHorizontal: -Math.min(overhang, GUTTER) }}>
-        <View aria-hidden className="flex-row pb-1">
+      <View className="gap-1" style={{ marginHorizontal: -Math.min(overhang, GUTTER) }}>
+        <View aria-hidden className="flex-row">
           {weeks[0]?.map((day) => (
             <Text
               key={day}

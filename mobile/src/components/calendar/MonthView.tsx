@@ -11,6 +11,7 @@ import { useNow } from '@/hooks/useNow';
 import { useMe } from '@/store/sessionStore';
 import { openShow } from '@/utils/openShow';
 import { BlankMonth } from './BlankMonth';
+import { placeWords } from './CalendarRow';
 import { MonthBar } from './MonthBar';
 import { MonthGrid } from './MonthGrid';
 import { NightList } from './NightList';
@@ -23,6 +24,9 @@ const SHOWS_UNDER_GRID = 3;
 const LARGE_TEXT = 1.5;
 
 const postOn = (night: Day) => router.push(`/post?night=${night}`);
+
+const isAllAtHome = (shows: Show[], accountId: string) =>
+  shows.every((show) => hostOf(show) === accountId) && new Set(shows.map(placeWords)).size <= 1;
 
 function tallyOf(shows: Show[]): string {
   const cancelled = shows.filter(({ status }) => status === 'cancelled').length;
@@ -40,9 +44,7 @@ export function MonthView({ pages }: { pages: MonthPages }) {
 
   const isMine = useMe().id === accountId;
   const postingOn = (night: Day) => (isMine && night >= tonight ? () => postOn(night) : undefined);
-  const namesPlace = Boolean(
-    shows?.some((show) => hostOf(show) !== accountId || show.venueName !== shows[0]?.venueName),
-  );
+  const namesPlace = !isAllAtHome(shows ?? [], accountId);
   const listed = isList
     ? shows
     : shows?.filter((show) => phaseOf(show, now) !== 'past').slice(0, SHOWS_UNDER_GRID);

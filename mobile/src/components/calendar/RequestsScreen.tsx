@@ -20,15 +20,23 @@ import {
 import { useMe } from '@/store/sessionStore';
 import { useShowActions } from './ShowActions';
 
+const TITLES_NAMED = 3;
+
 function wishOf({ kind, dates }: JoinRequest): string {
   if (kind === 'lineup') return 'Asks to join the line-up';
   return `Asks to put ${dates > 1 ? `${dates} dates` : 'a show'} on your calendar`;
+}
+
+function bookingsOf({ dates, alsoThatNight: titles }: JoinRequest): string {
+  const more = titles.length > TITLES_NAMED ? ` and ${titles.length - TITLES_NAMED} more` : '';
+  return `Also ${dates > 1 ? 'on those nights' : 'that night'}: ${titles.slice(0, TITLES_NAMED).join(', ')}${more}`;
 }
 
 function RequestEntry({ request }: { request: JoinRequest }) {
   const { kind, from, show, alsoThatNight } = request;
   const { run, actionSheets, isBusy } = useShowActions();
   const lineupChange = useShowChange();
+  const { place } = useMe();
 
   function answer(isAccepted: boolean) {
     if (kind === 'calendar') return run(show, isAccepted ? 'accept' : 'decline');
@@ -50,8 +58,11 @@ function RequestEntry({ request }: { request: JoinRequest }) {
         <PersonRow person={from} detail={wishOf(request)} />
         <ShowRow show={show} detail={show.lineup.map(({ name }) => name).join(', ')} />
       </View>
+      {kind === 'calendar' && show.address !== place?.address && (
+        <Callout icon="map-pin" message={`Listed at ${show.address}`} />
+      )}
       {kind === 'calendar' && alsoThatNight.length > 0 && (
-        <Callout tone="warning" message={`Also that night: ${alsoThatNight.join(', ')}`} />
+        <Callout tone="warning" message={bookingsOf(request)} />
       )}
       <View className="mt-1 flex-row gap-2">
         <Button {...button('Decline')} variant="secondary" onPress={() => answer(false)} />

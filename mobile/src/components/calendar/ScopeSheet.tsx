@@ -2,48 +2,14 @@ import type { SeriesAction, SeriesScope } from '@contract/series';
 import type { Show } from '@contract/shows';
 import { countWords } from '@contract/showWords';
 import { useState } from 'react';
-import { Keyboard, Pressable, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useSeriesReach } from '@/api/calendarQueries';
-import { describeFailure } from '@/api/failures';
-import { askToConfirm, Button, FormFailure, Icon, joinClasses, PRESSED, Sheet, Text } from '@/design-system';
-import { sayDay } from '@/utils/readerWords';
-import { ACTION_WORDS, describeReach } from './scopeWords';
-
-type DateOfSeries = Pick<Show, 'id' | 'title' | 'night' | 'seriesId' | 'venueAccepted'>;
-
-interface OptionProps {
-  label: string;
-  detail: string;
-  isChosen: boolean;
-  onPress: () => void;
-}
-
-function ScopeOption({ label, detail, isChosen, onPress }: OptionProps) {
-  return (
-    <Pressable
-      role="radio"
-      aria-label={`${label}: ${detail}`}
-      aria-checked={isChosen}
-      onPress={onPress}
-      className={joinClasses(
-        'flex-row items-center gap-3.5 rounded-control border px-4 py-3',
-        isChosen ? 'border-accent-ink bg-chip' : 'border-line',
-        PRESSED,
-      )}
-    >
-      <Icon name={isChosen ? 'check-circle' : 'circle'} tone={isChosen ? 'accent' : 'muted'} />
-      <View className="flex-1 gap-0.5">
-        <Text variant="row">{label}</Text>
-        <Text variant="label" weight="regular">
-          {detail}
-        </Text>
-      </View>
-    </Pressable>
-  );
-}
+import { askToConfirm, Button, Sheet, Text } from '@/design-system';
+import { ScopeChoice } from './ScopeChoice';
+import { ACTION_WORDS } from './scopeWords';
 
 interface Question {
-  show: DateOfSeries;
+  show: Show;
   action: SeriesAction;
   onAnswer: (scope: SeriesScope | null) => void;
 }
@@ -70,23 +36,7 @@ function ScopeSheet({ show, action, onAnswer }: Question) {
         />
       }
     >
-      <View role="radiogroup" aria-label="Dates" className="gap-2">
-        <ScopeOption
-          label="This date"
-          detail={sayDay(show.night, { isLong: true })}
-          isChosen={scope === 'one'}
-          onPress={() => setScope('one')}
-        />
-        <ScopeOption
-          label="This and later dates"
-          detail={reach.data ? describeReach(action, reach.data) : reach.error ? 'Not counted' : 'Counting…'}
-          isChosen={scope === 'following'}
-          onPress={() => setScope('following')}
-        />
-      </View>
-      {reach.error && (
-        <FormFailure message={describeFailure(reach.error)} cause={reach.error} onRetry={reach.refetch} />
-      )}
+      <ScopeChoice {...{ show, action, scope }} onChange={setScope} />
       {warning && <Text>{warning.message}</Text>}
     </Sheet>
   );
@@ -99,7 +49,7 @@ function ScopeSheet({ show, action, onAnswer }: Question) {
 export function useScopeQuestion() {
   const [question, setQuestion] = useState<Question>();
 
-  async function askScope(show: DateOfSeries, action: SeriesAction): Promise<SeriesScope | null> {
+  async function askScope(show: Show, action: SeriesAction): Promise<SeriesScope | null> {
     const { warning } = ACTION_WORDS[action];
     if (!show.seriesId) {
       const isSure = !warning || (await askToConfirm({ ...warning, isDestructive: true }));

@@ -1,32 +1,34 @@
 import { wallTimeOnNight } from '@contract/nights';
+import type { SeriesScope } from '@contract/series';
 import type { Show } from '@contract/shows';
 import { clockOf, dayOf } from '@contract/time';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { editShow } from '@/api/calendarCalls';
 import { useShowChange } from '@/api/calendarQueries';
 import { describeFailure, hasFailureCode } from '@/api/failures';
-import { TimeField } from '@/components/fields/dateFields';
+import { FIELD_ROW, HALF_ROW, TimeField } from '@/components/fields/dateFields';
 import { Button, Callout, Sheet, showToast } from '@/design-system';
 import { askToDiscard } from '@/hooks/useLeaveGuard';
 import { entriesOf } from '@/posting/entries';
 import { isSame } from '@/posting/requests';
-import { timesOf } from '@/posting/times';
+import { likelyClock, timesOf } from '@/posting/times';
 import { sayDay } from '@/utils/readerWords';
 import { RetimingWarning } from './OverlapWarning';
-import { useScopeQuestion } from './ScopeSheet';
+import { ScopeChoice } from './ScopeChoice';
+
+const SAVE_LABELS = { one: 'Save this date', following: 'Save this and later dates' };
 
 export function TimesSheet({ show, onClose }: { show: Show; onClose: () => void }) {
   const [opened] = useState(() => ({ ...entriesOf(show), start: clockOf(show.startsAtLocal) }));
   const [entries, setEntries] = useState(opened);
-  const { askScope, scopeSheet } = useScopeQuestion();
+  const [scope, setScope] = useState<SeriesScope>('one');
   const change = useShowChange();
   const times = timesOf({ ...entries, day: dayOf(wallTimeOnNight(show.night, entries.start)) });
   const refused = hasFailureCode(change.error, 'invalid') ? change.error.fields : undefined;
   const isStale = hasFailureCode(change.error, 'stale_edit');
 
-  async function save() {
-    const scope = await askScope(show, 'edit');
-    if (!scope) return;
+  function save() {
     const version = isStale ? undefined : show.version;
     change.mutate(() => editShow(show.id, { ...times, version }, scope), {
       onSuccess: () => {
@@ -42,7 +44,8 @@ export function TimesSheet({ show, onClose }: { show: Show; onClose: () => void 
 
   const optional = (name: 'doors' | 'end') => ({
     value: entries[name],
-    suggested: entries.start,
+    suggested: times && likelyClock(name, times.startsAt),
+    className: HALF_ROW,
     onChange: (clock: string) => setEntries({ ...entries, [name]: clock }),
     onClear: () => setEntries({ ...entries, [name]: null }),
   });
@@ -55,7 +58,7 @@ export function TimesSheet({ show, onClose }: { show: Show; onClose: () => void 
           message={describeFailure(change.error) + (isStale ? '. Save again to use these times anyway.' : '')}
         />
       )}
-      <Button label="Save" isBusy={change.isPending} onPress={save} />
+      <Button label={show.seriesId ? SAVE_LABELS[scope] : 'Save'} isBusy={change.isPending} onPress={save} />
     </>
   );
   return (
@@ -66,7 +69,6 @@ export function TimesSheet({ show, onClose }: { show: Show; onClose: () => void 
       onClose={leave}
       footer={footer}
     >
-      <TimeField label="Doors (optional)" error={refused?.doorsAt} {...optional('doors')} />
       <TimeField
         label="Start time"
         hint={show.timeTba ? 'Fans see Time TBA until you save this time.' : undefined}
@@ -74,9 +76,12 @@ export function TimesSheet({ show, onClose }: { show: Show; onClose: () => void 
         value={entries.start}
         onChange={(start) => setEntries({ ...entries, start })}
       />
-      <TimeField label="End time (optional)" error={refused?.endsAt} {...optional('end')} />
+      <View className={FIELD_ROW}>
+        <TimeField label="Doors (optional)" error={refused?.doorsAt} {...optional('doors')} />
+        <TimeField label="End time (optional)" error={refused?.endsAt} {...optional('end')} />
+      </View>
       {times && <RetimingWarning show={show} {...times} />}
-      {scopeSheet}
+      {show.seriesId !== null && <ScopeChoice show={show} action="edit" scope={scope} onChange={setScope} />}
     </Sheet>
   );
 }

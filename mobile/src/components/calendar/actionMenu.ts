@@ -28,7 +28,7 @@ export function menuFor(show: Show & { going?: boolean }, me: Me, now: number): 
     isOwner && show.status !== 'cancelled' && { name: 'edit', label: 'Edit', icon: 'edit-2' },
     isOwner && isOn && { name: 'move', label: 'Move', icon: 'calendar' },
     canCorrect && { name: 'times', label: 'Times', icon: 'clock' },
-    isOwner && isPoster(me) && { name: 'duplicate', label: 'Duplicate', icon: 'copy' },
+    isOwner && isPoster(me) && { name: 'duplicate', label: isOn ? 'Duplicate' : 'Post again', icon: 'copy' },
     canCorrect && {
       name: 'soldOut',
       label: show.soldOut ? 'Back on sale' : 'Mark sold out',

@@ -1,4 +1,5 @@
 import { firstDayOf, lastDayOf, type Month } from '@contract/calendars';
+import { groupBy } from '@contract/lists';
 import type { Show } from '@contract/shows';
 import { type Day, shiftDay, weekdayOf } from '@contract/time';
 import { READER_LOCALE } from '@/utils/readerWords';
@@ -17,11 +18,7 @@ export function weeksOf(month: Month, firstWeekday: number): Day[][] {
   return weeks;
 }
 
-export function showsByNight(shows: Show[]): Map<Day, Show[]> {
-  const nights = new Map<Day, Show[]>();
-  for (const show of shows) if (!nights.get(show.night)?.push(show)) nights.set(show.night, [show]);
-  return nights;
-}
+export const showsByNight = (shows: Show[]): Map<Day, Show[]> => groupBy(shows, ({ night }) => night);
 
 const monthNames = new Intl.DateTimeFormat(READER_LOCALE, {
   month: 'long',

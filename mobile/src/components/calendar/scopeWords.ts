@@ -31,7 +31,7 @@ export const ACTION_WORDS: Record<SeriesAction, ActionWords> = {
     verb: 'Decline',
     warning: {
       title: 'Decline this show?',
-      message: 'The listing stays in the feed with no link to your venue, and its poster is told.',
+      message: 'The listing stays in the feed, but not on your calendar. Whoever posted it is told.',
       confirmLabel: 'Decline show',
     },
   },

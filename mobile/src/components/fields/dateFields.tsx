@@ -6,6 +6,10 @@ import { FieldFrame, inputBox, joinClasses, RoundButton } from '@/design-system'
 import { useNow } from '@/hooks/useNow';
 import { DayOrClockInput } from '@/platform/DayOrClockInput';
 
+export const FIELD_ROW = 'flex-row flex-wrap gap-3';
+/** Two to a row, or one on a narrow phone. */
+export const HALF_ROW = 'min-w-36 flex-1';
+
 interface Props<Value> {
   label: string;
   value: Value | null;

@@ -108,8 +108,8 @@ export function PinSheet({ suggestion, typedText, onPinned, onClose }: Props) {
           <PlaceNeedle />
         </View>
       </View>
-      <View className="flex-row items-center gap-3">
-        <Text variant="label" weight="regular" className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-3">
+        <Text variant="label" weight="regular" className="min-w-36 flex-1">
           {GUIDANCE}
         </Text>
         <Button
@@ -117,7 +117,6 @@ export function PinSheet({ suggestion, typedText, onPinned, onClose }: Props) {
           icon="navigation"
           variant="secondary"
           size="compact"
-          className="max-w-[62%]"
           isBusy={locating.isPending}
           onPress={() => locating.mutate({ mayAsk: true })}
         />

@@ -1,6 +1,6 @@
 import type { AccountType, Profile } from '@contract/accounts';
 import { type ReactNode, use, useRef } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useAccountSearch } from '@/api/profileQueries';
 import { Avatar, Icon, ListRow } from '@/design-system';
 import { ScrollToField } from './Entry';
@@ -14,23 +14,33 @@ interface Props {
   verb: string;
   chosenIds: (string | null)[];
   onPick: (account: Profile) => void;
+  /** Rows that follow the accounts. */
+  otherRows?: ReactNode[];
   /** The field in which the text is typed. */
   children: ReactNode;
 }
 
-export function AccountSuggestions({ text, accountType, verb, chosenIds, onPick, children }: Props) {
+export function AccountSuggestions({
+  text,
+  accountType,
+  verb,
+  chosenIds,
+  onPick,
+  otherRows = [],
+  children,
+}: Props) {
   const { data: found = [] } = useAccountSearch(text, { accountType, limit: MOST_SUGGESTED });
   const accounts = text.trim() ? found.filter(({ id }) => !chosenIds.includes(id)) : [];
   const scrollTo = use(ScrollToField);
   const field = useRef<View>(null);
 
-  // A phone lifts only the field itself above the keyboard, which would leave the list out of sight.
-  const reveal = () => Keyboard.isVisible() && field.current && scrollTo(field.current);
+  // Only the field itself is kept above the keyboard and the footer, which would leave the list out of sight.
+  const reveal = () => field.current && scrollTo(field.current);
 
   return (
     <View ref={field} collapsable={false} className="gap-3">
       {children}
-      {accounts.length > 0 && (
+      {accounts.length + otherRows.length > 0 && (
         <View onLayout={reveal} className="rounded-control border border-line bg-raised px-4 py-1">
           {accounts.map((account) => (
             <ListRow
@@ -43,6 +53,7 @@ export function AccountSuggestions({ text, accountType, verb, chosenIds, onPick,
               onPress={() => onPick(account)}
             />
           ))}
+          {otherRows}
         </View>
       )}
     </View>

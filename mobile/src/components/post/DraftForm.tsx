@@ -68,7 +68,7 @@ export function DraftForm({ opened, untouched, onDone, children }: Props) {
   const showForm = useShowForm(opened.entries, { onChange: (entries) => revise({ entries }), save });
   return (
     <>
-      <ShowForm {...showForm} subtitle={isKept ? 'Draft saved on this device' : undefined}>
+      <ShowForm {...showForm} subtitle={isKept ? 'Draft saved' : undefined}>
         {children}
       </ShowForm>
       {question && <SameGigSheet {...question} />}

@@ -62,11 +62,7 @@ function EditForm({ opened }: { opened: Show }) {
   });
   return (
     <>
-      <ShowForm
-        {...showForm}
-        show={show}
-        subtitle={show.seriesId ? 'One date of a repeating show' : undefined}
-      />
+      <ShowForm {...showForm} show={show} subtitle={show.seriesId ? 'Part of a series' : undefined} />
       {scopeSheet}
     </>
   );

@@ -38,7 +38,7 @@ export function GalleryField() {
                   icon="x"
                   label={`Remove ${nameOf(media, position)}`}
                   variant="floating"
-                  className="absolute right-0.5 top-0.5"
+                  className="absolute -right-1.5 -top-1.5"
                   onPress={() => change({ media: gallery.filter(({ url }) => url !== media.url) })}
                 />
               </View>

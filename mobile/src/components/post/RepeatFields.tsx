@@ -11,6 +11,7 @@ import { ComingDates } from './ComingDates';
 import { Entry, useChangeEntries, useEntries } from './Entry';
 
 const EVERY_WEEK: RepeatChoices = { pattern: 'weekly', weekdays: [], ending: { kind: 'never' } };
+const SHORTEST_MONTH = 28;
 const ENDINGS = [
   { value: 'never', label: 'Never' },
   { value: 'onDate', label: 'On a date' },
@@ -33,6 +34,7 @@ function FurtherNights({ night, choices: { weekdays }, onChange }: Props) {
             <Pill
               key={day}
               label={sayWeekday(day)}
+              className="grow basis-[30%]"
               isSelected={weekdays.includes(weekdayOf(day))}
               onPress={() => onChange({ weekdays: toggled(weekdays, weekdayOf(day)) })}
             />
@@ -78,12 +80,14 @@ function Ending({ night, choices: { ending }, onChange }: Props) {
 
 function Pattern(props: Props) {
   const { night, choices, onChange } = props;
+  const skipsMonths = choices.pattern === 'monthlyDate' && Number(night.slice(-2)) > SHORTEST_MONTH;
   return (
     <>
       <ChoiceGroup
         label="How often"
         options={patternsFrom(night)}
         value={choices.pattern}
+        hint={skipsMonths ? 'A month without that date is skipped.' : undefined}
         onChange={(pattern) => onChange({ pattern })}
       />
       {['weekly', 'fortnightly'].includes(choices.pattern) && <FurtherNights {...props} />}

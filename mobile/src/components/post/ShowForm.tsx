@@ -1,12 +1,13 @@
 import { SHOW_LIMITS } from '@contract/showInput';
-import type { Show } from '@contract/shows';
+import { hostOf, type Show } from '@contract/shows';
 import { type ReactNode, useRef } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { type ScrollView, View } from 'react-native';
 import { useIsOnline } from '@/api/connection';
 import { OverlapWarning } from '@/components/calendar/OverlapWarning';
 import { Button, FormFailure, Page, Section } from '@/design-system';
 import { clashQueryOf } from '@/posting/requests';
+import { sayDay } from '@/utils/readerWords';
 import { CardPreview } from './CardPreview';
 import { ScrollToField, TextEntry, useChangeEntries, useEntries } from './Entry';
 import { AboutFields, TicketFields } from './extraFields';
@@ -60,6 +61,11 @@ export function ShowForm({ form, submit, isBusy, failure, show, subtitle, childr
     if (fields.current) field.measureLayout(fields.current, (_x, y) => page.current?.scrollTo({ y }));
   };
 
+  // An address that is filled in already needs no look, so the date comes before it.
+  const opensWithPlace = Boolean(form.formState.defaultValues?.place);
+  const where = <WhereFields hostId={show && hostOf(show)} />;
+  const day = useWatch({ control: form.control, name: 'day' });
+
   const action = isPicking ? 'Preparing your file…' : show ? 'Save' : 'Publish';
   const footer = (
     <>
@@ -78,7 +84,7 @@ export function ShowForm({ form, submit, isBusy, failure, show, subtitle, childr
       <ScrollToField value={scrollTo}>
         <Page
           title={show ? 'Edit show' : 'Post a show'}
-          subtitle={subtitle}
+          subtitle={[day && sayDay(day), subtitle].filter(Boolean).join(' · ')}
           hasBack
           footer={footer}
           scrollRef={page}
@@ -94,12 +100,13 @@ export function ShowForm({ form, submit, isBusy, failure, show, subtitle, childr
               <TitleField />
               <FlyerField />
             </View>
-            <WhereFields />
+            {!opensWithPlace && where}
             <Section title="When">
               <WhenFields />
               {!show && <RepeatFields />}
               <Overlaps exceptId={show?.id} />
             </Section>
+            {opensWithPlace && where}
             <CardPreview rsvpCount={show?.rsvpCount} />
             <LineupField />
             <TicketFields />

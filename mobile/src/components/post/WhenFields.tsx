@@ -1,18 +1,14 @@
 import { nightOf, wallTimeOnNight } from '@contract/nights';
 import { zoneWords } from '@contract/showWords';
-import { type Clock, clockOf, dayOf, HOUR_MS, shiftWallTime } from '@contract/time';
+import { type Clock, dayOf } from '@contract/time';
 import { getCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { DateField, TimeField } from '@/components/fields/dateFields';
+import { DateField, FIELD_ROW, HALF_ROW, TimeField } from '@/components/fields/dateFields';
 import type { Entries } from '@/posting/entries';
-import { timesOf } from '@/posting/times';
+import { likelyClock, timesOf } from '@/posting/times';
 import { sayDay } from '@/utils/readerWords';
 import { Entry, useChangeEntries, useEntries } from './Entry';
-
-// Two to a row, or one on a narrow phone.
-const HALF = 'min-w-36 flex-1';
-const PAIR = 'flex-row flex-wrap gap-3';
 
 function startHint({ start, assumedStart, place }: Entries) {
   if (!start && assumedStart) return 'Shown as Time TBA';
@@ -26,7 +22,6 @@ export function WhenFields() {
   const change = useChangeEntries();
   const [hasChosenDay, setChosenDay] = useState(false);
   const night = startsAt && nightOf(startsAt);
-  const fromStart = (hours: number) => startsAt && clockOf(shiftWallTime(startsAt, hours * HOUR_MS));
 
   /** Moved across midnight, a show stays on its night. A date that the poster has just chosen is left alone. */
   const changeStart = (clock: Clock) =>
@@ -34,8 +29,8 @@ export function WhenFields() {
 
   return (
     <>
-      <View className={PAIR}>
-        <Entry name="day" className={HALF}>
+      <View className={FIELD_ROW}>
+        <Entry name="day" className={HALF_ROW}>
           {(error) => (
             <DateField
               label="Date"
@@ -49,31 +44,31 @@ export function WhenFields() {
             />
           )}
         </Entry>
-        <Entry name="start" className={HALF}>
+        <Entry name="start" className={HALF_ROW}>
           {(error) => (
             <TimeField label="Start time" value={start} error={error} hint={hint} onChange={changeStart} />
           )}
         </Entry>
       </View>
-      <View className={PAIR}>
-        <Entry name="doors" className={HALF}>
+      <View className={FIELD_ROW}>
+        <Entry name="doors" className={HALF_ROW}>
           {(error) => (
             <TimeField
               label="Doors (optional)"
               value={doors}
-              suggested={fromStart(-1)}
+              suggested={startsAt && likelyClock('doors', startsAt)}
               error={error}
               onChange={(clock) => change({ doors: clock })}
               onClear={() => change({ doors: null })}
             />
           )}
         </Entry>
-        <Entry name="end" className={HALF}>
+        <Entry name="end" className={HALF_ROW}>
           {(error) => (
             <TimeField
               label="End time (optional)"
               value={end}
-              suggested={fromStart(3)}
+              suggested={startsAt && likelyClock('end', startsAt)}
               error={error}
               hint={endsAt && dayOf(endsAt) !== day ? `On ${sayDay(dayOf(endsAt))}` : undefined}
               onChange={(clock) => change({ end: clock })}

@@ -2,19 +2,35 @@ import type { Profile } from '@contract/accounts';
 import type { Place } from '@contract/places';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useSuggestions } from '@/api/placeQueries';
 import { AddressField } from '@/components/places/AddressField';
+import { SuggestionRow } from '@/components/places/SuggestionRow';
 import { Callout, Section } from '@/design-system';
+import { useDebounced } from '@/hooks/useDebounced';
 import { ownVenueId } from '@/posting/entries';
+import { useOriginStore } from '@/store/originStore';
 import { useMe } from '@/store/sessionStore';
 import { AccountSuggestions } from './AccountSuggestions';
 import { Entry, TextEntry, useChangeEntries, useEntries } from './Entry';
 
-export function WhereFields() {
+const MOST_KNOWN_VENUES = 3;
+
+/** The gazetteer's venues of this name. They have an address, but no account. */
+function useKnownVenues(name: string): Place[] {
+  const { lat, lng } = useOriginStore((state) => state.origin) ?? {};
+  const { data: places = [] } = useSuggestions({ q: useDebounced(name.trim()), lat, lng });
+  const venues = places.filter(({ kind, venueId }) => kind === 'venue' && !venueId);
+  return name.trim() ? venues.slice(0, MOST_KNOWN_VENUES) : [];
+}
+
+/** `hostId` is the venue that has already accepted the show. */
+export function WhereFields({ hostId }: { hostId?: string | null }) {
   const me = useMe();
   const ownId = ownVenueId(me);
   const { place, venueId } = useEntries(({ place, venueId }) => ({ place, venueId }));
   const change = useChangeEntries();
   const [typedName, setTypedName] = useState('');
+  const knownVenues = useKnownVenues(typedName);
 
   function pickVenue(venue: Profile) {
     setTypedName('');
@@ -29,6 +45,7 @@ export function WhereFields() {
 
   function pickPlace(picked: Place) {
     setTypedName('');
+    Keyboard.dismiss();
     const leavesVenue = Boolean(place?.venueId) && place?.venueId !== ownId;
     change(({ venueName }) => ({
       place: picked,
@@ -45,6 +62,9 @@ export function WhereFields() {
         verb="Play at"
         chosenIds={[venueId]}
         onPick={pickVenue}
+        otherRows={knownVenues.map((known) => (
+          <SuggestionRow key={known.placeId} place={known} onPick={pickPlace} />
+        ))}
       >
         <TextEntry
           name="venueName"
@@ -68,7 +88,11 @@ export function WhereFields() {
       {venueId !== null && venueId !== me.id && (
         <Callout
           icon="link"
-          message="Linked to the venue’s account. The show joins their calendar once they accept it."
+          message={
+            venueId === hostId
+              ? 'On the venue’s calendar. Another night or address asks them again.'
+              : 'Linked to the venue’s account. The show joins their calendar once they accept it.'
+          }
           action={{ label: 'Unlink', onPress: () => change({ venueId: ownId }) }}
         />
       )}
