@@ -109,8 +109,8 @@ test('a phone in another zone reads the clock on the venue’s wall, and 00:30 i
   await band.postShow({ title: 'This Very Night', startsAt: await laterTonight(band) });
 
   const away = await openApp(band, { timezoneId: 'Asia/Tokyo' });
-  await expect(cardOf(away, 'Small Hours')).toContainText(/Sat,? 14 Mar 2099 · 00:30 Nashville time/);
-  await expect(away.getByRole('heading', { name: /Fri,? 13 Mar 2099/ })).toBeVisible();
+  await expect(cardOf(away, 'Small Hours')).toContainText('Sat 14 Mar 2099 · 00:30 Nashville time');
+  await expect(away.getByRole('heading', { name: 'Fri 13 Mar 2099' })).toBeVisible();
   await expect(away.getByRole('heading', { name: 'Tonight' })).toBeVisible();
 
   const home = await openApp(band, { locale: 'en-US' });
@@ -137,4 +137,35 @@ test('shows come on, fold and drop out as time passes', async ({ server, openApp
   await page.clock.fastForward('04:00:00');
   await expect(cardsOf(page)).toHaveText([/Still to Come/]);
   await expect(page.getByText('On now')).toHaveCount(0);
+});
+
+test('a wider filter waits for its own shows, and calls none of the earlier ones gone', async ({
+  server,
+  openApp,
+}) => {
+  const band = await signUp(server, 'band');
+  const shows = await postGigs(band, 45);
+  for (const { id } of [shows[1], shows[44]]) await band.patch(`/shows/${id}`, { price: 'Free' });
+  const page = await openApp(await signUp(server));
+  const toggleFree = async () => {
+    await page.getByRole('button', { name: /^Filters/ }).click();
+    await press(page, 'Free', 'checkbox');
+    await page.getByRole('button', { name: /^Apply/ }).click();
+  };
+  await toggleFree();
+  await expect(cardsOf(page)).toHaveText([/Gig 02/, /Gig 45/]);
+
+  const held = [];
+  await page.route(/\/shows\?/, (route) => held.push(route), { times: 1 });
+  await toggleFree();
+  await expect(page.getByRole('progressbar', { name: 'Loading shows' })).toBeVisible();
+  await expect(cardsOf(page)).toHaveCount(0);
+  await expectAccessible(page);
+
+  await page.context().setOffline(true);
+  await held[0].abort();
+  await expect(cardsOf(page)).toHaveText([/Gig 02/, /Gig 45/]);
+  await page.context().setOffline(false);
+  await expect(cardOf(page, 'Gig 03')).toBeInViewport();
+  await expect(page.getByText('no longer listed')).toHaveCount(0);
 });

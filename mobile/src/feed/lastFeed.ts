@@ -8,14 +8,14 @@ const SHOWS_KEPT = 100;
 const ANY_DATE = { from: null, before: null };
 
 /** The start of the feed that was loaded last, which stays on the phone. */
-export type LastFeed = Pick<Listing, 'shows' | 'window' | 'followedIds'>;
+export type LastFeed = Pick<Listing, 'filters' | 'shows' | 'window' | 'followedIds'>;
 
 export function lastFeedOf(listing: Listing): LastFeed {
-  const { shows, window, followedIds } = withWaitingMerged({
+  const { filters, shows, window, followedIds } = withWaitingMerged({
     ...listing,
     shows: listing.shows.slice(0, SHOWS_KEPT),
   });
-  return { shows: shows.slice(0, SHOWS_KEPT), window, followedIds };
+  return { filters, shows: shows.slice(0, SHOWS_KEPT), window, followedIds };
 }
 
 export function amended(last: LastFeed, changes: ShowChange[]): LastFeed {
@@ -23,7 +23,14 @@ export function amended(last: LastFeed, changes: ShowChange[]): LastFeed {
   return { ...last, shows: withChanges(staying, changes) };
 }
 
-/** What the phone can show for any filters until the server answers. */
+/** Whether the kept feed left out nothing that these filters ask for. */
+export function covers({ filters: kept }: LastFeed, wanted: FeedFilters): boolean {
+  const { lat, lng, km, ...narrowing } = kept;
+  const names = Object.keys(narrowing) as (keyof typeof narrowing)[];
+  return km >= wanted.km && names.every((name) => String(kept[name]) === String(wanted[name]));
+}
+
+/** The kept shows that pass these filters. */
 export function narrowedTo(filters: FeedFilters, last: LastFeed, now: number): LastFeed {
   const tonight = tonightAt(last.window, now);
   const nights = filters.when

@@ -39,9 +39,9 @@ export function rowsOf({ shows, markedIds, hasMore, tonight, now, isUnfolded }: 
       isNew: marked.has(show.id),
     });
 
-  const isLong = onNow.length > MOST_UNFOLDED;
+  const folds = onNow.length > MOST_UNFOLDED && (hasMore || upcoming.length > 0);
   if (onNow.length > 0) rows.push({ kind: 'heading', key: 'onNow', night: 'onNow', tonight });
-  if (isLong)
+  if (folds)
     rows.push({
       kind: 'fold',
       key: 'fold',
@@ -49,7 +49,7 @@ export function rowsOf({ shows, markedIds, hasMore, tonight, now, isUnfolded }: 
       hasMore: hasMore && upcoming.length === 0,
       isOpen: isUnfolded,
     });
-  if (isUnfolded || !isLong) onNow.forEach(addShow);
+  if (isUnfolded || !folds) onNow.forEach(addShow);
 
   let night = '';
   for (const show of upcoming) {

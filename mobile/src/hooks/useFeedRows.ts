@@ -4,8 +4,8 @@ import type { Show } from '@contract/shows';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo } from 'react';
 import { Platform } from 'react-native';
-import { narrowedTo } from '@/feed/lastFeed';
-import { tonightAt } from '@/feed/listing';
+import { covers, narrowedTo } from '@/feed/lastFeed';
+import { reaches, tonightAt } from '@/feed/listing';
 import { type FeedRow, rowsOf } from '@/feed/rows';
 import { type RowInView, steadyRows } from '@/feed/steadyRows';
 import { chooseFilters } from '@/store/filterStore';
@@ -39,12 +39,14 @@ export function useFeedRows(
   { isUnfolded, isWatched }: { isUnfolded: boolean; isWatched: boolean },
 ) {
   const feed = useLiveFeed(filters, () => showScrolledTo(list));
-  const { listing } = feed;
+  const { listing, isFetched } = feed;
   const lastFeed = useLastFeed(listing);
   const now = useNow();
+  // A list with shows missing would pass for the answer, so it stands in only once the server has given none.
+  const kept = lastFeed && (isFetched || covers(lastFeed, filters)) ? lastFeed : undefined;
   const source = useMemo(
-    () => listing ?? (lastFeed && narrowedTo(filters, lastFeed, now)),
-    [listing, lastFeed, filters, now],
+    () => listing ?? (kept && narrowedTo(filters, kept, now)),
+    [listing, kept, filters, now],
   );
 
   const rows = useMemo(() => {
@@ -54,12 +56,17 @@ export function useFeedRows(
     const plain = rowsOf({
       shows,
       markedIds,
-      hasMore: Boolean(listing?.next),
+      hasMore: listing?.next !== null,
       tonight: tonightAt(window, now),
       now,
       isUnfolded,
     });
-    return isWatched ? steadyRows(rowsInView(list), plain, shows, now) : plain;
+    if (!isWatched) return plain;
+    // A kept show that lies past the loaded pages has not left the feed.
+    const inView = rowsInView(list).filter(
+      ({ row }) => row.kind !== 'show' || !listing || reaches(listing, row.show),
+    );
+    return steadyRows(inView, plain, shows, now);
   }, [source, listing, now, isUnfolded, isWatched, list]);
 
   const hasRangePassed =

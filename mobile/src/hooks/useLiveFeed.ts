@@ -10,7 +10,7 @@ import { useNow } from './useNow';
 
 /** The feed for these filters, kept true. A first load reaches as far as the reader has `scrolledTo`. */
 export function useLiveFeed(filters: FeedFilters, scrolledTo: () => Show | undefined) {
-  const { data: listing, error, refetch } = useQuery(listingQuery(filters, scrolledTo));
+  const { data: listing, error, refetch, isFetched } = useQuery(listingQuery(filters, scrolledTo));
   useLiveEvents({
     onShows: (changes) => applyLiveChanges(filters, changes),
     // After a restore from a backup, event ids begin again from a lower number.
@@ -41,5 +41,5 @@ export function useLiveFeed(filters: FeedFilters, scrolledTo: () => Show | undef
     return () => attempt.abort();
   }, [hasMissed, hasNightTurned, unbrokenSince, isOnline, isLive, minute]);
 
-  return { listing, error, refetch, isUpToDate: listing !== undefined && !hasMissed };
+  return { listing, error, refetch, isFetched, isUpToDate: listing !== undefined && !hasMissed };
 }

@@ -1,5 +1,5 @@
 import { getCalendars } from 'expo-localization';
-import { amended, narrowedTo } from '@/feed/lastFeed';
+import { amended, covers, narrowedTo } from '@/feed/lastFeed';
 import { tonightAt } from '@/feed/listing';
 import { rowsOf } from '@/feed/rows';
 import { steadyRows } from '@/feed/steadyRows';
@@ -49,6 +49,35 @@ test('the feed kept on the phone answers the date filters, and loses a show that
   expect(idsFor({ when: 'tonight' }, '13T12:00')).toEqual(['saturday']);
   expect(idsFor({ from: '2027-03-14', to: '2027-03-20' }, '12T20:00')).toEqual(['sunday']);
   expect(amended(last, [{ id: 'early', show: null }]).shows).toEqual(ALL.slice(1));
+});
+
+test('the kept feed covers the same filters and narrower ones, but no wider', () => {
+  const jazz = { ...AREA, genres: ['jazz'] };
+  const asked = [
+    jazz,
+    { ...jazz, km: 5, free: true },
+    AREA,
+    { ...jazz, km: 26 },
+    { ...AREA, genres: ['jazz', 'soul'] },
+  ];
+  expect(asked.map((filters) => covers({ filters: jazz }, filters))).toEqual([
+    true,
+    true,
+    false,
+    false,
+    false,
+  ]);
+});
+
+test('shows on now fold only to make room for those yet to start', () => {
+  const playing = ['a', 'b', 'c'].map((id) => showAt(id, '12T19:00'));
+  expect(namesOf(rowsAt(at('12T20:00'), [...playing, smallHours]))).toEqual([
+    'onNow',
+    'fold',
+    FRIDAY,
+    'smallHours',
+  ]);
+  expect(namesOf(rowsAt(at('12T20:00'), playing))).toEqual(['onNow', 'a', 'b', 'c']);
 });
 
 test('a card that leaves the screen leaves a gap under its heading, until that is out of view', () => {

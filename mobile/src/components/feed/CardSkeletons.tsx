@@ -4,7 +4,7 @@ import { CARD_BOX, CARD_FLYER } from './ShowCard';
 
 export function CardSkeletons({ count, hasHeading }: { count: number; hasHeading?: boolean }) {
   return (
-    <View accessible role="progressbar" aria-label="Loading shows" className="px-5">
+    <View accessible role="progressbar" aria-label="Loading shows" tabIndex={0} className="px-5">
       {hasHeading && <Skeleton className="mb-2.5 mt-4 h-5 w-28" />}
       {Array.from({ length: count }, (_, index) => (
         <View key={index} className={CARD_BOX}>
