@@ -1,4 +1,5 @@
 import { hoursFromNow, signUp } from '../server/test/support/apiClient';
+import { postGigs } from '../server/test/support/feedScenes';
 import { expect, expectAccessible, test as base } from './support/fixtures';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -145,4 +146,22 @@ test('one’s own tabs and their shows are readable offline, without having been
   await button(page, 'Saved').click();
   await expect(page.getByRole('alert')).toContainText('Needs connection');
   await expect(button(page, 'Saved')).toBeVisible();
+});
+
+test('a page that fails is asked for once, and again on Retry', async ({ server, openApp }) => {
+  const band = await signUp(server, 'band');
+  await postGigs(band, 21);
+  const page = await openApp(band, { path: '/profile' });
+  let requests = 0;
+  await page.route(/tab=posted&cursor/, (route) =>
+    ++requests === 1 ? route.fulfill({ status: 429 }) : route.continue(),
+  );
+  await page.getByText('Gig 01').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000);
+    await expect(page.getByText('That did not load')).toBeVisible({ timeout: 300 });
+  }).toPass();
+  expect(requests).toBe(1);
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByRole('button', { name: 'Gig 21' })).toContainText('Nashville · The Cellar');
 });

@@ -61,13 +61,15 @@ export function LoadedList<Item>({ source, blank, skeleton = ROW_SKELETONS, onPu
     setPulled(false);
     if (error) showFailure(error);
   };
+  // The list reports its end after every render. Asking again would cancel a refresh, or repeat a failure for ever.
+  const wantsMore = source.hasNextPage && !source.isFetching && !source.isFetchNextPageError;
   const waiting = source.error ? <FailedState error={source.error} onRetry={source.refetch} /> : skeleton;
   return (
     <FlashList
       {...list}
       ListEmptyComponent={source.data ? blank : waiting}
       ListFooterComponent={<ListEnd source={source} />}
-      onEndReached={() => source.hasNextPage && source.fetchNextPage?.()}
+      onEndReached={() => wantsMore && source.fetchNextPage?.()}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={
