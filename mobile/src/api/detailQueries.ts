@@ -17,6 +17,12 @@ function detailFromLists(id: string): ShowDetail | undefined {
   return show && { ...show, owner: null, venue: null, bands: [], going, saved };
 }
 
+/** A detail that was read days ago can be older than the card that was just tapped. */
+function withListedChanges(detail: ShowDetail): ShowDetail {
+  const listed = findListedShow(detail.id);
+  return listed && listed.version > detail.version ? { ...detail, ...listed } : detail;
+}
+
 /**
  * Until the server answers, and offline, `show` is the copy that a list has, without its accounts. It is null once
  * the show has been deleted or hidden.
@@ -28,7 +34,8 @@ export function useShowDetail(id: string) {
     staleTime: 0,
     meta: { offline: true },
   });
-  return { show: data === undefined ? detailFromLists(id) : data, error, refetch };
+  const show = data === undefined ? detailFromLists(id) : data && withListedChanges(data);
+  return { show, error, refetch };
 }
 
 /** Shows a write's answer at once. The show is read again either way, since a write whose answer was lost may stand. */

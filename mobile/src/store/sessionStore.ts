@@ -1,4 +1,4 @@
-import { type Me, meSchema, type Session } from '@contract/accounts';
+import { type Me, type Session, sessionSchema } from '@contract/accounts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { forgetToken, keepToken, readToken } from '@/platform/tokenVault';
@@ -41,9 +41,13 @@ export async function loadSession(): Promise<void> {
   try {
     const [token, account] = await Promise.all([readToken(), AsyncStorage.getItem(ACCOUNT_KEY)]);
     // The iOS keychain outlives an uninstall, so a token without its account is a fresh install.
-    if (token && account) useSessionStore.setState({ token, me: meSchema.parse(JSON.parse(account)) });
+    if (account) {
+      const { user } = sessionSchema.parse({ token, user: JSON.parse(account) });
+      useSessionStore.setState({ token, me: user });
+    }
   } catch {
-    useSessionStore.setState({ lastEnding: 'expired' });
+    // What an unreadable session kept must not pass to whoever signs in next.
+    await endSession('expired');
   }
   useSessionStore.setState({ hasLoaded: true });
 }

@@ -7,6 +7,7 @@ import { reportShow, useLiveStore } from '@/live';
 import { chooseFilters, useFilterStore, USUAL_CHOICES } from '@/store/filterStore';
 import { laterTonight, postGigs } from '../../../server/test/support/feedScenes';
 import {
+  device,
   fill,
   hoursFromNow,
   kmNorthOf,
@@ -99,6 +100,31 @@ test('Check 10: Offline mode', async () => {
 
   await act(signOut);
   expect(await keptOnPhone()).not.toContain('Gig 02');
+});
+
+test('offline, a show that was opened before is as new as its card', async () => {
+  const show = await band.postShow();
+  await launchApp({ as: fan, at: `/show/${show.id}` });
+  await waitFor(async () => expect(await keptOnPhone()).toContain('"going":false'));
+  await setOnline(false);
+  await band.post(`/shows/${show.id}/cancel`);
+
+  device.isOnline = true;
+  await launchApp();
+  await screen.findByText('Cancelled');
+  await setOnline(false);
+  fireEvent.press(cardOf(show.title));
+  await screen.findByText('This show is not going ahead');
+});
+
+test('a session that cannot be read back leaves nothing for the next account', async () => {
+  await postGigs(band, 1);
+  await launchApp({ as: fan });
+  await waitFor(async () => expect(await keptOnPhone()).toContain('Gig 01'));
+  device.keychain.clear();
+  await launchApp();
+  await screen.findByText(/You were signed out/);
+  expect(await keptOnPhone()).not.toContain('Gig 01');
 });
 
 test('the banner counts each matching new show once, and a pull takes them in too', async () => {
