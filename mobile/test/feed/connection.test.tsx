@@ -3,7 +3,7 @@ import { renderHook } from '@testing-library/react-native';
 import { reconnectNow, reportShow, useLiveEvents, useLiveWatch } from '@/live';
 import { chooseFilters } from '@/store/filterStore';
 import { useSessionStore } from '@/store/sessionStore';
-import { kmNorthOf, NASHVILLE, setAppState, signUp, startServer } from '../support/app';
+import { device, kmNorthOf, NASHVILLE, setAppState, setOnline, signUp, startServer } from '../support/app';
 import { openStreams, runLive, streams, until, untilStatus } from './liveApp';
 
 const listener = { onShows: jest.fn(), onNotice: jest.fn(), onMissed: jest.fn() };
@@ -32,6 +32,14 @@ test('it closes in the background, and catches up on shows and notices on return
   await untilHeard('While Asleep');
   expect(listener.onNotice.mock.calls).toMatchObject([[{ showTitle: 'While Asleep' }]]);
   expect(listener.onMissed.mock.calls).toEqual([['start']]);
+});
+
+test('it opens on waking, though the connection came back unannounced', async () => {
+  await setOnline(false);
+  await setAppState('background');
+  device.isOnline = true;
+  await setAppState('active');
+  await untilStatus('live');
 });
 
 test('one stream follows the distance and whatever a screen watches', async () => {

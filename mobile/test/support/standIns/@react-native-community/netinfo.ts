@@ -1,7 +1,8 @@
-import { device, listen } from '../../device';
+import { device, deviceEvents, listen } from '../../device';
 
 export default {
   configure: jest.fn(),
+  refresh: async () => deviceEvents.emit('connection'),
   addEventListener(listener) {
     const report = () => listener({ isConnected: device.isOnline });
     report();
