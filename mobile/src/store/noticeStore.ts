@@ -17,3 +17,7 @@ export const useNoticeStore = create<NoticeState>()(
 );
 
 onSignOut(() => useNoticeStore.setState(NOTHING_SHOWN));
+
+/** A notice that came to another phone, or in an earlier session, is no news here. */
+export const unreadIdsOf = ({ shownIds, lastReadId }: NoticeState): string[] =>
+  shownIds.filter((id) => Number(id) > Number(lastReadId));

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanupAsync, screen, waitFor, within } from '@testing-library/react-native';
+import { act, cleanupAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { getLastNotificationResponse } from 'expo-notifications';
+import { endSession } from '@/store/sessionStore';
 import { reportFromStrangers } from '../../../server/test/moderation/steps';
 import {
   device,
@@ -136,6 +137,22 @@ test('news that came while the app was away is shown once, and a tap can launch 
   await press('Messages, some new');
   await screen.findByText(/Show cancelled/);
   expect(banners()).toEqual(news);
+});
+
+test('a message can be put away, and is no news in a later session', async () => {
+  const { band, fan, show } = await aShowInFiveHours();
+  await fan.put(`/shows/${show.id}/rsvp`);
+  await band.post(`/shows/${show.id}/cancel`);
+  await launchApp({ as: fan });
+  await press('Put away');
+  expect(screen.queryByText(/Show cancelled/)).toBeNull();
+  await waitFor(async () => expect((await fan.get('/me/notices')).body.notices[0].seen).toBe(true));
+
+  await act(() => endSession('left'));
+  await launchApp({ as: fan });
+  await press(/^Messages/);
+  await screen.findByText(/Show cancelled/);
+  expect(screen.queryByText('New')).toBeNull();
 });
 
 test('a request opens Requests, from inside the app when notifications are off', async () => {

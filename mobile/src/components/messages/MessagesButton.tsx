@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useNotices } from '@/api/noticeQueries';
 import { RoundButton } from '@/design-system';
-import { useNoticeStore } from '@/store/noticeStore';
+import { unreadIdsOf, useNoticeStore } from '@/store/noticeStore';
 
 export function MessagesButton() {
-  const newestId = useNotices().data?.[0]?.id;
-  const hasNew = useNoticeStore(({ lastReadId }) => Number(newestId) > Number(lastReadId));
+  const unreadIds = unreadIdsOf(useNoticeStore());
+  const hasNew = useNotices().data?.some(({ id }) => unreadIds.includes(id));
   return (
     <RoundButton
       icon="bell"

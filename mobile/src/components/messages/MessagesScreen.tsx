@@ -9,7 +9,7 @@ import { LoadedList } from '@/components/lists/LoadedList';
 import { Badge, BlankState, Icon, joinClasses, Page, PRESSED, Text } from '@/design-system';
 import { useNow } from '@/hooks/useNow';
 import { targetOf } from '@/push/noticeTarget';
-import { useNoticeStore } from '@/store/noticeStore';
+import { unreadIdsOf, useNoticeStore } from '@/store/noticeStore';
 import { openFeed } from '@/utils/links';
 
 const sayAge = (sent: number, now: number) =>
@@ -43,7 +43,9 @@ function NoticeRow({ notice, isNew }: { notice: Notice; isNew: boolean }) {
 
 export function MessagesScreen() {
   const notices = useNotices();
-  const [readBefore] = useState(() => Number(useNoticeStore.getState().lastReadId));
+  const { shownIds, lastReadId } = useNoticeStore();
+  const [readBefore] = useState(lastReadId);
+  const newIds = unreadIdsOf({ shownIds, lastReadId: readBefore });
   const newestId = notices.data?.[0]?.id;
   useEffect(() => {
     if (newestId) useNoticeStore.setState({ lastReadId: newestId });
@@ -55,7 +57,7 @@ export function MessagesScreen() {
         source={notices}
         data={notices.data}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <NoticeRow notice={item} isNew={Number(item.id) > readBefore} />}
+        renderItem={({ item }) => <NoticeRow notice={item} isNew={newIds.includes(item.id)} />}
         blank={
           <BlankState
             icon="bell"

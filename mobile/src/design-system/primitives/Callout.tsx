@@ -3,6 +3,7 @@ import { joinClasses, TONE_BORDERS } from '../recipes';
 import type { Tone } from '../tokens';
 import { Button, type NextStep } from './Button';
 import { Icon, type IconName } from './Icon';
+import { RoundButton } from './RoundButton';
 import { Text } from './Text';
 
 export interface CalloutProps {
@@ -11,6 +12,7 @@ export interface CalloutProps {
   tone?: Exclude<Tone, 'onAccent'>;
   icon?: IconName;
   action?: NextStep;
+  onPutAway?: () => void;
   className?: string;
 }
 
@@ -20,7 +22,7 @@ const ICONS: Partial<Record<Tone, IconName>> = {
   danger: 'alert-circle',
 };
 
-export function Callout({ message, title, tone = 'info', icon, action, className }: CalloutProps) {
+export function Callout({ message, title, tone = 'info', icon, action, onPutAway, className }: CalloutProps) {
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -39,6 +41,16 @@ export function Callout({ message, title, tone = 'info', icon, action, className
         </Text>
       </View>
       {action && <Button {...action} variant="quiet" size="compact" className="-mr-3 max-w-[55%]" />}
+      {onPutAway && (
+        <RoundButton
+          icon="x"
+          label="Put away"
+          variant="bare"
+          tone="muted"
+          className="-ml-1.5 -mr-3"
+          onPress={onPutAway}
+        />
+      )}
     </View>
   );
 }

@@ -26,20 +26,22 @@ export const showFailure = (error: unknown): void => showToast(describeFailure(e
 export function ToastOutlet({ isInSheet = false }) {
   const id = useId();
   const insets = useSafeAreaInsets();
-  const toast = useToasts((state) => (state.outlets.at(-1) === id ? state.toast : undefined));
+  const toast = useToasts((state) => state.toast);
+  const isNewest = useToasts(({ outlets }) => outlets.at(-1) === id);
 
   useEffect(() => {
     useToasts.setState(({ outlets }) => ({ outlets: [...outlets, id] }));
     return () => useToasts.setState(({ outlets }) => ({ outlets: outlets.filter((other) => other !== id) }));
   }, [id]);
 
+  // The app's own outlet keeps the time, which a sheet's opening must not start again.
   useEffect(() => {
-    if (!toast) return;
+    if (!toast || isInSheet) return;
     const timer = setTimeout(dismiss, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, isInSheet]);
 
-  if (!toast) return null;
+  if (!toast || !isNewest) return null;
   const { action } = toast;
   const act = () => {
     dismiss();
@@ -58,6 +60,7 @@ export function ToastOutlet({ isInSheet = false }) {
       <Callout
         {...toast}
         action={action && { ...action, onPress: act }}
+        onPutAway={action && dismiss}
         className="w-full max-w-lg shadow-lg"
       />
     </View>
