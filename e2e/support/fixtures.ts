@@ -6,7 +6,7 @@ import { signedInStorage } from './signedIn';
 
 export { expect };
 
-const NASHVILLE_ORIGIN = { mode: 'city', label: 'Nashville', ...NASHVILLE, timeZone: 'America/Chicago' };
+const NASHVILLE_ORIGIN = { mode: 'city', label: 'Nashville', ...NASHVILLE };
 
 export const test = base.extend({
   serverOptions: [{}, { option: true }],

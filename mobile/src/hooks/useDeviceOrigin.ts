@@ -1,4 +1,4 @@
-import { type Coordinates, haversineKm } from '@contract/geo';
+import { haversineKm } from '@contract/geo';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { fetchTownAt } from '@/api/placeCalls';
@@ -8,11 +8,6 @@ import { useOnForeground } from './useOnForeground';
 
 // A new origin loads the feed afresh, which a walk across the street does not warrant.
 const NOTICEABLE_MOVE_KM = 0.5;
-
-async function deviceOrigin(position: Coordinates): Promise<Origin> {
-  const { timeZone } = await fetchTownAt(position).catch(() => Intl.DateTimeFormat().resolvedOptions());
-  return { mode: 'device', label: 'Near me', ...position, timeZone };
-}
 
 /** A fix can take seconds, and a city that was chosen in the meantime stays. */
 function replaceOrigin(before: Origin | null, next: Origin) {
@@ -24,7 +19,7 @@ async function followDevice({ mayAsk }: { mayAsk: boolean }): Promise<NoPosition
   const position = await readPosition({ mayAsk });
   if (typeof position === 'string') return position;
   const hasMoved = origin?.mode !== 'device' || haversineKm(origin, position) > NOTICEABLE_MOVE_KM;
-  if (hasMoved) replaceOrigin(origin, await deviceOrigin(position));
+  if (hasMoved) replaceOrigin(origin, { mode: 'device', label: 'Near me', ...position });
   return null;
 }
 

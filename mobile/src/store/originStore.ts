@@ -8,7 +8,6 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 export interface Origin extends Coordinates {
   mode: 'device' | 'city';
   label: string;
-  timeZone: string;
 }
 
 interface OriginState {
@@ -32,13 +31,9 @@ export const setOrigin = (origin: Origin): void => {
 };
 
 /** An origin named after a town: at its centre, or at another point in it. */
-export const originAt = (
-  { town, timeZone, ...centre }: Place,
-  { lat, lng }: Coordinates = centre,
-): Origin => ({
+export const originAt = (place: Place, { lat, lng }: Coordinates = place): Origin => ({
   mode: 'city',
-  label: townName(town),
+  label: townName(place.town),
   lat,
   lng,
-  timeZone,
 });

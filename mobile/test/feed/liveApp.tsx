@@ -37,7 +37,7 @@ export async function runLive(account, useSubject, origin = NASHVILLE) {
   await reloadStores();
   await setOnline(true);
   await startSession(account);
-  setOrigin({ mode: 'city', label: 'Here', timeZone: 'UTC', ...origin });
+  setOrigin({ mode: 'city', label: 'Here', ...origin });
   const useBoth = () => {
     useLiveConnection();
     return useSubject();

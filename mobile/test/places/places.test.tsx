@@ -66,7 +66,7 @@ test('"Near me" follows a journey but not a stroll, and becomes a city once the 
   await setAppState('active');
   await screen.findByText('Kudzu Night');
   stopWatching();
-  expect(seen).toEqual([{ mode: 'device', label: 'Near me', ...ATHENS, timeZone: 'America/New_York' }]);
+  expect(seen).toEqual([{ mode: 'device', label: 'Near me', ...ATHENS }]);
 
   device.location.status = 'denied';
   await setAppState('active');
@@ -98,7 +98,6 @@ test('the map pins every match, follows changes, opens a show and searches anoth
     mode: 'city',
     label: 'Athens',
     ...kmNorthOf(ATHENS, 1),
-    timeZone: 'America/New_York',
   });
   await press(/Kudzu Night/);
   await waitFor(() => expect(app.getPathname()).toMatch(/^\/show\//));

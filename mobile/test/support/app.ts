@@ -45,7 +45,7 @@ export async function startServer(options?) {
 export async function launchApp({
   as,
   at = '/',
-  origin = { mode: 'city', label: 'Nashville', ...NASHVILLE, timeZone: 'America/Chicago' },
+  origin = { mode: 'city', label: 'Nashville', ...NASHVILLE },
 } = {}) {
   await quitApp();
   if (as) {
