@@ -1,14 +1,20 @@
 import { expect, test } from 'vitest';
 import { dayWords, marksOf, priceWords, timeWords, zoneWords } from './showWords';
 
-const plain = (text) => text.replace(/,?\s/g, ' ');
-
 test('a wall time reads as it was typed, also in the hour that the clocks skip or repeat', () => {
   const at = (startsAtLocal) => ({ startsAtLocal, endsAtLocal: '2027-11-07T03:00', timeTba: false });
   expect(timeWords(at('2027-03-14T02:30'), 'en-GB')).toBe('02:30');
-  expect(plain(timeWords(at('2027-11-07T01:30'), 'en-US', { hasEnd: true }))).toBe('1:30 AM – 3:00 AM');
+  expect(timeWords(at('2027-11-07T01:30'), 'en-US', { hasEnd: true })).toBe('1:30\u00a0AM – 3:00\u00a0AM');
   expect(timeWords({ ...at('2027-03-14T20:00'), timeTba: true }, 'en-GB', { hasEnd: true })).toBe('Time TBA');
-  expect(plain(dayWords('2027-03-12', 'en-GB'))).toBe('Fri 12 Mar');
+});
+
+test.each([
+  ['en-GB', 'Fri 12 Mar', 'Fri 12 Mar 2027'],
+  ['en-IE', 'Fri 12 Mar', 'Fri 12 Mar 2027'],
+  ['en-US', 'Fri, Mar 12', 'Fri, Mar 12, 2027'],
+])('in %s a date is punctuated alike with its year and without', (locale, plain, withYear) => {
+  expect(dayWords('2027-03-12', locale)).toBe(plain);
+  expect(dayWords('2027-03-12', locale, { hasYear: true })).toBe(withYear);
 });
 
 test('a zone is named by the town, or else by its own city', () => {

@@ -19,11 +19,17 @@ function write(ms: number, locale: string, parts: Intl.DateTimeFormatOptions): s
 export function dayWords(day: Day, locale: string, { hasYear = false, isLong = false } = {}): string {
   const length = isLong ? 'long' : 'short';
   const year = hasYear ? 'numeric' : undefined;
-  return write(Date.parse(day), locale, { weekday: length, day: 'numeric', month: length, year });
+  const words = write(Date.parse(day), locale, { weekday: length, day: 'numeric', month: length, year });
+  // One locale writes both "Thu 7 Jan" and "Thu, 7 Jan 2027", and its neighbour the reverse.
+  return words.replace(/^(\w+),(?= \d+ )/, '$1');
 }
 
+/** Its spaces do not break, so "PM" never starts a line. */
 export const clockWords = (clock: Clock, locale: string): string =>
-  write(wallTimeToMs(wallTimeOf('2000-01-01', clock)), locale, { timeStyle: 'short' });
+  write(wallTimeToMs(wallTimeOf('2000-01-01', clock)), locale, { timeStyle: 'short' }).replace(
+    /\s/g,
+    '\u00a0',
+  );
 
 export type ShowClocks = Pick<Show, 'startsAtLocal' | 'timeTba'> & Partial<Pick<Show, 'endsAtLocal'>>;
 
@@ -44,6 +50,10 @@ export function zoneWords({ town = '', timeZone }: ShowZone): string {
 export const ageWords = (ageLimit: number): string => (ageLimit === 0 ? 'All ages' : `${ageLimit}+`);
 
 export const priceWords = (price: string): string => (isFree(price) ? FREE_PRICE : price);
+
+/** What it takes to get in: "Free · All ages". Empty if the show does not say. */
+export const entryWords = ({ price, ageLimit }: Pick<Show, 'price' | 'ageLimit'>): string =>
+  [price && priceWords(price), ageLimit !== null && ageWords(ageLimit)].filter(Boolean).join(' · ');
 
 export const genreWords = (genre: Genre): string => genre.charAt(0).toUpperCase() + genre.slice(1);
 

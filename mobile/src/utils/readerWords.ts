@@ -50,9 +50,10 @@ export const sayWhen = (show: ShowTiming, options?: { hasEnd?: boolean }): strin
   `${sayDay(dayOf(show.startsAtLocal))} · ${sayTime(show, options)}`;
 
 const numbers = new Intl.NumberFormat(READER_LOCALE, { maximumFractionDigits: 1 });
+export const sayNumber = (number: number): string => numbers.format(number);
 
 export function sayDistance(km: number): string {
   const distance = READS_MILES ? km / KM_PER_MILE : km;
-  const figure = numbers.format(distance < 10 ? Math.max(distance, 0.1) : Math.round(distance));
+  const figure = sayNumber(distance < 10 ? Math.max(distance, 0.1) : Math.round(distance));
   return `${distance < 0.05 ? '<' : ''}${figure} ${READS_MILES ? 'mi' : 'km'}`;
 }

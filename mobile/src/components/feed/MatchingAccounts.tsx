@@ -1,9 +1,10 @@
+import { townName } from '@contract/places';
 import { View } from 'react-native';
 import { useAccountSearch } from '@/api/profileQueries';
 import { ACCOUNT_TYPE_NAMES, PersonRow } from '@/components/profile/PersonRow';
 import { Text } from '@/design-system';
 
-const MOST_ACCOUNTS = 4;
+const MOST_ACCOUNTS = 3;
 
 export function MatchingAccounts({ text }: { text: string }) {
   const { data: accounts } = useAccountSearch(text, { limit: MOST_ACCOUNTS });
@@ -14,7 +15,10 @@ export function MatchingAccounts({ text }: { text: string }) {
         Bands and venues
       </Text>
       {accounts.map((account) => {
-        const details = [ACCOUNT_TYPE_NAMES[account.accountType], account.place?.town ?? account.homeCity];
+        const details = [
+          ACCOUNT_TYPE_NAMES[account.accountType],
+          townName(account.place?.town ?? account.homeCity),
+        ];
         return <PersonRow key={account.id} person={account} detail={details.filter(Boolean).join(' · ')} />;
       })}
     </View>

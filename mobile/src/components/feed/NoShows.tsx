@@ -1,6 +1,7 @@
 import { isPoster } from '@contract/accounts';
 import { DISTANCE_KM, type FeedFilters, type Widening } from '@contract/feed';
 import { router } from 'expo-router';
+import { View } from 'react-native';
 import { useWidening } from '@/api/feedQueries';
 import { BlankState, type NextStep } from '@/design-system';
 import { chooseFilters, hasTraits, NO_TRAITS, useFilterStore } from '@/store/filterStore';
@@ -60,5 +61,9 @@ export function NoShows({ filters }: { filters: FeedFilters }) {
 
 /** For an empty list whose first shows wait behind the banner. */
 export function JustPosted() {
-  return <BlankState icon="zap" title="Something has just come in" message="Tap the banner to see it." />;
+  return (
+    <View className="pt-4">
+      <BlankState icon="zap" title="Something has just come in" message="Tap the banner to see it." />
+    </View>
+  );
 }

@@ -1,8 +1,8 @@
 import type { Show } from '@contract/shows';
-import { ageWords, genreWords, priceWords, type ShowState } from '@contract/showWords';
+import { entryWords, genreWords, type ShowState } from '@contract/showWords';
 import { Pressable, View } from 'react-native';
-import { Badge, joinClasses, PRESSED, Text } from '@/design-system';
-import { sayDistance, sayWhen, type ShowTiming } from '@/utils/readerWords';
+import { Badge, joinClasses, PRESSED, Text, type Tone } from '@/design-system';
+import { sayDistance, sayNumber, sayWhen, type ShowTiming } from '@/utils/readerWords';
 import { ShowBadges } from './ShowBadges';
 import { type FlyerOwner, SmallFlyer } from './SmallFlyer';
 
@@ -22,11 +22,31 @@ interface Props {
 export const CARD_FLYER = 'h-[125px] w-[100px]';
 export const CARD_BOX = 'flex-row gap-3.5 py-[7px]';
 
+/** The figures line up down the right edge, where the eye can compare them and a long name cannot push them out. */
+function FactLine({ fact, tone, figure }: { fact: string; tone: Tone; figure: string | false }) {
+  return (
+    <View className="flex-row gap-2.5">
+      <Text
+        variant="label"
+        weight={tone === 'ink' ? 'medium' : 'regular'}
+        tone={tone}
+        numberOfLines={1}
+        className="flex-1"
+      >
+        {fact}
+      </Text>
+      <Text variant="label" weight="regular" tone="muted">
+        {figure}
+      </Text>
+    </View>
+  );
+}
+
 function Billing({ show, distanceKm }: Pick<Props, 'show' | 'distanceKm'>) {
   const acts = show.lineup.map(({ name }) => name).join(', ');
   const sound = acts && acts !== show.title ? acts : show.genres.map(genreWords).join(', ');
   return (
-    <View className="gap-px">
+    <View className="flex-1 justify-center gap-px">
       <Text
         variant="label"
         weight="semibold"
@@ -35,7 +55,7 @@ function Billing({ show, distanceKm }: Pick<Props, 'show' | 'distanceKm'>) {
       >
         {sayWhen(show)}
       </Text>
-      <Text variant="cardTitle" numberOfLines={2} style={{ lineHeight: 22 }} className="my-px">
+      <Text variant="cardTitle" numberOfLines={2} style={{ lineHeight: 22 }} className="my-0.5">
         {show.title}
       </Text>
       {sound !== '' && (
@@ -43,32 +63,12 @@ function Billing({ show, distanceKm }: Pick<Props, 'show' | 'distanceKm'>) {
           {sound}
         </Text>
       )}
-      <View className="flex-row gap-1">
-        <Text variant="label" weight="regular" tone="muted" numberOfLines={1} className="shrink">
-          {show.venueName}
-        </Text>
-        {distanceKm !== undefined && (
-          <Text variant="label" weight="regular" tone="muted" className="shrink-0">
-            {`· ${sayDistance(distanceKm)}`}
-          </Text>
-        )}
-      </View>
-    </View>
-  );
-}
-
-function AtTheDoor({ show: { price, ageLimit, rsvpCount } }: Pick<Props, 'show'>) {
-  const terms = [price && priceWords(price), ageLimit !== null && ageWords(ageLimit)].filter(Boolean);
-  return (
-    <View className="flex-row items-center gap-2.5">
-      {terms.length > 0 && (
-        <Text variant="label" tone="ink" numberOfLines={1} className="shrink">
-          {terms.join(' · ')}
-        </Text>
-      )}
-      <Text variant="label" weight="regular" tone="muted" className="shrink-0">
-        {`${rsvpCount} going`}
-      </Text>
+      <FactLine
+        fact={show.venueName}
+        tone="muted"
+        figure={distanceKm !== undefined && sayDistance(distanceKm)}
+      />
+      <FactLine fact={entryWords(show)} tone="ink" figure={`${sayNumber(show.rsvpCount)} going`} />
     </View>
   );
 }
@@ -81,10 +81,7 @@ export function ShowCard({ show, distanceKm, isNew, onPress }: Props) {
         {isNew && <Badge label="New" tone="onAccent" className="absolute left-1.5 top-1.5" />}
         <ShowBadges show={show} className="absolute inset-x-1.5 bottom-1.5" />
       </View>
-      <View className="flex-1 justify-center gap-1">
-        <Billing show={show} distanceKm={distanceKm} />
-        <AtTheDoor show={show} />
-      </View>
+      <Billing show={show} distanceKm={distanceKm} />
     </>
   );
   if (!onPress) return <View className={CARD_BOX}>{content}</View>;

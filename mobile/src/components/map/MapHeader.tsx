@@ -13,13 +13,16 @@ export function MapHeader({ children }: { children?: ReactNode }) {
   const { top } = useSafeAreaInsets();
   const { page } = usePalette();
   return (
-    <View pointerEvents="box-none" className="gap-2" style={{ paddingTop: top + 16 }}>
+    <View pointerEvents="box-none" className="gap-2" style={{ paddingTop: top }}>
       <LinearGradient
         pointerEvents="none"
         colors={[page, `${page}00`]}
         style={{ position: 'absolute', top: 0, left: 0, right: 0, height: top + FADE_HEIGHT }}
       />
-      <View pointerEvents="box-none" className="flex-row items-center justify-between gap-2 px-5">
+      <View
+        pointerEvents="box-none"
+        className="mt-3 min-h-[50px] flex-row items-center justify-between gap-2 px-5"
+      >
         <OriginChip />
         <FiltersButton />
       </View>

@@ -1,4 +1,5 @@
 import { phaseOf } from '@contract/nights';
+import { townName } from '@contract/places';
 import type { Show } from '@contract/shows';
 import { Pressable, View } from 'react-native';
 import { ShowBadges } from '@/components/feed/ShowBadges';
@@ -45,8 +46,8 @@ function ShowTile({ show }: { show: Show }) {
       <Text variant="caption" weight="semibold" tone={show.status === 'active' ? 'info' : 'muted'}>
         {sayWhen(show)}
       </Text>
-      <Text variant="caption" numberOfLines={1}>
-        {show.venueName}
+      <Text variant="caption" numberOfLines={2}>
+        {[townName(show.town), show.venueName].filter(Boolean).join(' · ')}
       </Text>
       <ShowBadges show={show} className="absolute inset-x-2 top-2" />
     </Pressable>

@@ -54,7 +54,7 @@ export function PlanControls({ show }: { show: ShowDetail }) {
         <Button
           {...(isOpen && rsvp.isOn
             ? { label: 'Going', icon: 'check', variant: 'secondary' }
-            : { label: 'RSVP' })}
+            : { label: 'RSVP', variant: isOpen ? 'primary' : 'secondary' })}
           disabled={!isOpen}
           className="min-w-[120px] grow-[2] basis-0"
           onPress={toggleRsvp}

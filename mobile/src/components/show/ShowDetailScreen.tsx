@@ -20,7 +20,6 @@ export function ShowDetailScreen({ show }: { show: ShowDetail }) {
       icon="share"
       label="Share"
       variant="floating"
-
       onPress={() => shareShow(show).catch(showFailure)}
     />
   );

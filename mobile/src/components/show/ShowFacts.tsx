@@ -1,6 +1,6 @@
 import { phaseOf } from '@contract/nights';
 import type { ShowDetail } from '@contract/shows';
-import { ageWords, genreWords } from '@contract/showWords';
+import { entryWords, genreWords } from '@contract/showWords';
 import { clockOf, dayOf } from '@contract/time';
 import { router } from 'expo-router';
 import { View } from 'react-native';
@@ -9,10 +9,12 @@ import { useRsvp } from '@/api/markQueries';
 import { ShowBadges } from '@/components/feed/ShowBadges';
 import { Avatar, Badge, Icon, ListRow, Text } from '@/design-system';
 import { useNow } from '@/hooks/useNow';
-import { READER_LOCALE, sayClock, sayDay, sayWhen } from '@/utils/readerWords';
+import { sayClock, sayDay, sayNumber, sayWhen } from '@/utils/readerWords';
 import { ManageControls } from './ManageControls';
 
 const FACES_SHOWN = 3;
+// A longer title is set smaller, so that it leaves the time in view.
+const LONGEST_LARGE_TITLE = 36;
 
 function AttendeesRow({ show }: { show: ShowDetail }) {
   const { count } = useRsvp(show);
@@ -31,7 +33,7 @@ function AttendeesRow({ show }: { show: ShowDetail }) {
   return (
     <ListRow
       icon="users"
-      title={`${count.toLocaleString(READER_LOCALE)} ${verb}`}
+      title={`${sayNumber(count)} ${verb}`}
       trailing={trailing}
       onPress={() => router.push(`/show/${show.id}/attendees`)}
     />
@@ -46,11 +48,13 @@ export function ShowFacts({ show }: { show: ShowDetail }) {
     day !== show.night && `The night of ${sayDay(show.night)}`,
     show.seriesId && 'A regular night',
   ];
-  const entry = [show.price, show.ageLimit !== null && ageWords(show.ageLimit)].filter(Boolean).join(' · ');
+  const entry = entryWords(show);
   return (
     <View className="gap-2">
       <ShowBadges show={show} />
-      <Text variant="title">{show.title}</Text>
+      <Text variant={show.title.length > LONGEST_LARGE_TITLE ? 'sheetTitle' : 'title'} aria-level={1}>
+        {show.title}
+      </Text>
       <ManageControls show={show} />
       <View>
         <ListRow

@@ -1,3 +1,4 @@
+import { townName } from '@contract/places';
 import type { ShowDetail } from '@contract/shows';
 import { View } from 'react-native';
 import { MiniMap } from '@/components/map/MiniMap';
@@ -13,7 +14,7 @@ export function LineupSection({ show }: { show: ShowDetail }) {
         {show.lineup.map(({ name, userId }, position) => {
           const band = show.bands.find(({ id }) => id === userId);
           return band ? (
-            <PersonRow key={position} person={band} detail={band.homeCity} />
+            <PersonRow key={position} person={band} detail={townName(band.homeCity)} />
           ) : (
             <ListRow key={position} leading={<Avatar name={name} size={44} />} title={name} />
           );

@@ -8,6 +8,7 @@ const TONES: Tone[] = ['accent', 'info', 'violet', 'warning'];
 
 const initialsOf = (name: string) =>
   name
+    .replace(/^the\s+/i, '')
     .split(/\s+/, 2)
     .map(([first]) => first)
     .join('')
