@@ -48,6 +48,22 @@ test('a scrolled feed outlives its server, and a later post waits behind the ban
   await expect(cardOf(page, 'Beyond the Loaded Pages')).toBeInViewport({ ratio: 1 });
 });
 
+test('a map that was opened while the server was down fills in when it is back', async ({
+  server,
+  openApp,
+}) => {
+  const band = await signUp(server, 'band');
+  const page = await openApp(await signUp(server));
+  await expect(page.getByText('No shows match')).toBeVisible();
+  await band.postShow();
+  await bannerOf(page).click();
+  await server.kill();
+  await button(page, 'Map').click();
+  await expect(page.getByText('Could not reach the server')).toBeVisible();
+  await server.start();
+  await expect(page.getByText('1 show', { exact: true })).toBeVisible({ timeout: 45_000 });
+});
+
 test('edits, RSVPs, cancellations, moves and removals never move the card being read', async ({
   server,
   scene,

@@ -5,3 +5,8 @@ import { queryClient } from './queryClient';
 export function reload(queryKey: QueryKey): void {
   void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
 }
+
+/** Asks again for whatever a screen could not load. */
+export function reloadFailed(): void {
+  void queryClient.refetchQueries({ type: 'active', predicate: ({ state }) => state.status === 'error' });
+}

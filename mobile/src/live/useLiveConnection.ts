@@ -3,6 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { isOnline } from '@/api/connection';
+import { reloadFailed } from '@/api/reload';
 import { useFilterStore } from '@/store/filterStore';
 import { useOriginStore } from '@/store/originStore';
 import { useSessionStore } from '@/store/sessionStore';
@@ -43,6 +44,10 @@ export function useLiveConnection(): void {
       useOriginStore.subscribe(steer),
       useFilterStore.subscribe(steer),
       useLiveStore.subscribe((state, before) => state.watches !== before.watches && steer()),
+      // The stream is the first to find that a server which was down is back.
+      useLiveStore.subscribe(
+        ({ status }, before) => status === 'live' && before.status !== 'live' && reloadFailed(),
+      ),
     ];
     steer();
     return () => {
