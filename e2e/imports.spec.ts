@@ -61,13 +61,20 @@ test('a new venue goes from a calendar file to a full month, and a fan sees one 
   await button(page, 'Save').click();
 
   await page.getByRole('checkbox', { name: 'Include every date of Pub quiz' }).click();
+  await button(page, /^Blues jam/).click();
+  await button(page, /2 Blues jam/).click();
+  await page.getByLabel('Title').fill('Blue Monday');
+  await page.getByRole('switch', { name: /3 other dates/ }).click();
+  await button(page, 'Save').click();
   await button(page, 'Use 20:00').click();
   await expect(page.getByText('Shows with no time start at 20:00.')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Apply: 25 new').click();
 
   await expect(page.getByText('25 shows', { exact: true })).toBeVisible();
-  expect((await venue.shows()).filter((show) => show.timeTba || /quiz|wedding/.test(show.title))).toEqual([]);
+  expect((await venue.shows()).filter((show) => show.timeTba || /quiz|wedding|jam/.test(show.title))).toEqual(
+    [],
+  );
   await expect(button(fan, '25 new shows')).toBeVisible();
   expect(await banners.evaluate((seen) => [...seen].filter(Boolean))).toEqual(['25 new shows']);
 });
@@ -88,7 +95,7 @@ test('a band pastes its tour, answers what the sheet leaves open, and undoes it'
 
   await expect(button(page, 'Apply')).toBeDisabled();
   await page.getByRole('radio').first().click();
-  await button(page, 'Match columns').click();
+  await button(page, 'Match').click();
   await button(page, 'Damage: Not used').click();
   await page.getByRole('radio', { name: 'Price' }).click();
   await expect(button(page, 'Damage: Price')).toBeVisible();

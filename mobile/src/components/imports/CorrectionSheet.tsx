@@ -51,6 +51,10 @@ export function CorrectionSheet({ preview, row, onClose }: Props) {
   const [place, setPlace] = useState<Place>();
   const [movesOthers, setMovesOthers] = useState(true);
   const others = place ? preview.rows.filter((other) => sharesPlace(row, other)) : [];
+  const [changesSeries, setChangesSeries] = useState(false);
+  const otherDates = preview.rows.filter(
+    ({ id, seriesId }) => seriesId && seriesId === row.seriesId && id !== row.id,
+  );
 
   const form = useForm({ resolver: zodResolver(correctionSchema), defaultValues: valuesOf(row) });
   const {
@@ -64,39 +68,16 @@ export function CorrectionSheet({ preview, row, onClose }: Props) {
 
   const saving = usePreviewCall((values: Correction) => {
     const moved = movesOthers ? others.map(({ id }) => ({ rowId: id, placeId: values.placeId })) : [];
-    return changePreview(preview.id, { corrections: [changesTo(row, values), ...moved] });
+    const changes = changesTo(row, values);
+    const repeated = changesSeries
+      ? otherDates.map(({ id }) => ({ ...changes, rowId: id, night: undefined }))
+      : [];
+    return changePreview(preview.id, { corrections: [changes, ...moved, ...repeated] });
   });
   const { submit, isBusy, failure } = useSubmit(form, saving, onClose);
 
-  const footer = (
+  const address = (
     <>
-      <FormFailure {...failure} />
-      <Button label="Save" isBusy={isBusy} onPress={submit} />
-    </>
-  );
-  return (
-    <Sheet
-      isOpen
-      title="Correct this row"
-      subtitle={(row.needs && row.problem) ?? undefined}
-      onClose={async () => (!isDirty || (await askToDiscard())) && onClose()}
-      footer={footer}
-    >
-      <FormTextField control={control} name="title" label="Title" />
-      <DateField
-        label="Night of"
-        value={night.field.value ?? null}
-        onChange={night.field.onChange}
-        error={night.fieldState.error?.message}
-      />
-      <TimeField
-        label="Start time"
-        value={clock.value ?? null}
-        hint={clock.value ? undefined : 'Without one, the show reads Time TBA.'}
-        onChange={clock.onChange}
-        onClear={() => clock.onChange(null)}
-      />
-      <FormTextField control={control} name="venueName" label="Venue name" />
       <AddressField
         label="Address"
         address={place?.address ?? row.address ?? (row.listedPlace ? undefined : home?.address)}
@@ -113,6 +94,47 @@ export function CorrectionSheet({ preview, row, onClose }: Props) {
           detail={row.listedPlace ? `Also at “${row.listedPlace}”` : 'Also without a place'}
           value={movesOthers}
           onChange={setMovesOthers}
+        />
+      )}
+    </>
+  );
+  const footer = (
+    <>
+      <FormFailure {...failure} />
+      <Button label="Save" isBusy={isBusy} onPress={submit} />
+    </>
+  );
+  return (
+    <Sheet
+      isOpen
+      title="Correct this row"
+      subtitle={(row.needs && row.problem) ?? undefined}
+      onClose={async () => (!isDirty || (await askToDiscard())) && onClose()}
+      footer={footer}
+    >
+      {row.needs === 'place' && address}
+      <FormTextField control={control} name="title" label="Title" />
+      <DateField
+        label="Night of"
+        value={night.field.value ?? null}
+        onChange={night.field.onChange}
+        error={night.fieldState.error?.message}
+      />
+      <TimeField
+        label="Start time"
+        value={clock.value ?? null}
+        hint={clock.value ? undefined : 'Without one, the show reads Time TBA.'}
+        onChange={clock.onChange}
+        onClear={() => clock.onChange(null)}
+      />
+      <FormTextField control={control} name="venueName" label="Venue name" />
+      {row.needs !== 'place' && address}
+      {otherDates.length > 0 && (
+        <SwitchRow
+          title={`Change ${countWords(otherDates.length, 'other date')} too`}
+          detail="Each date of the series keeps its own night."
+          value={changesSeries}
+          onChange={setChangesSeries}
         />
       )}
       {row.was && (

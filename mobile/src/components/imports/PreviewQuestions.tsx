@@ -83,7 +83,7 @@ export function PreviewQuestions({ preview, ticks, onOpenColumns }: Props) {
           tone="muted"
           icon="columns"
           message={`${countWords(unused, 'column')} not used.`}
-          action={{ label: 'Match columns', onPress: onOpenColumns }}
+          action={{ label: 'Match', onPress: onOpenColumns }}
         />
       )}
     </View>
