@@ -28,7 +28,8 @@ function townOfRow(
   if (stated) return { town: stated, address: row.address ?? '' };
   // A town that is stated but unknown is not looked for in the street's name.
   const text = row.text ?? (town ? undefined : row.address);
-  if (!text) return undefined;
+  // "Leicester - The Charlotte" ends with a pub.
+  if (!text || /[-–] the [^,]+$/i.test(text)) return undefined;
 
   const alone = /^the /i.test(text) ? undefined : identifyTown(towns, [text, '', ''], hints);
   if (alone && (alone.population >= LARGE_TOWN || keyOf(alone.name) !== keyOf(text)))

@@ -99,6 +99,8 @@ test('a failed check changes nothing and says why, until one succeeds', async ()
   site.answer = (_request, response) => response.writeHead(503).end();
   expect((await later()).failure).toBe('The site answered with an error (503)');
 
+  site.serve('<html>Sign in</html>');
+  expect((await later()).failure).toBe('That address does not give a calendar in iCal format');
   site.serve(calendar(OTTERS, HERONS).slice(0, -60));
   expect(await later()).toMatchObject({ failure: expect.stringMatching(/cut off/), waiting: { missing: 0 } });
   expect(await venue.shows()).toMatchObject([{ version: 1 }, { version: 1 }]);

@@ -52,6 +52,7 @@ test('a town that is unknown or could be any of several gives no place', async (
     'The Barn, Tinyhamlet, Kent',
     'Cafe Berlin',
     'The Oxford',
+    'Leeds - The Charlotte',
     'Online',
   ];
   for (const row of rows) expect(await match(row), JSON.stringify(row)).toBeUndefined();

@@ -84,6 +84,7 @@ describe('markers', () => {
     ['Low Tide (NZ) - Sold Out', 'Low Tide (NZ)'],
     ['Hooray! (sold-out)', 'Hooray!'],
     ['Hooray!-SOLD OUT', 'Hooray!'],
+    ['Low Tide, SOLD OUT', 'Low Tide'],
     ['SOLD OUT-DJ Moth', 'DJ Moth'],
     ['Low Tide - SOLD OUT - late set', 'Low Tide - late set'],
     ['Low Tide [SOLD OUT] + guests', 'Low Tide + guests'],

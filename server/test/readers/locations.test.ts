@@ -15,6 +15,7 @@ test.each([
   ['The Shed (upstairs), 1 Oak St, Suite 1200, Unity, ME', 'The Shed (upstairs)', '1 Oak St', 'Unity'],
   ['The Porch – 412 Elm St, Nashville, TN', 'The Porch', '412 Elm St', 'Nashville'],
   ['The Porch (412 Elm St, Leeds)', 'The Porch', '412 Elm St', 'Leeds'],
+  ['The Shed (130-134 Kirkgate, York, England)', 'The Shed', '130-134 Kirkgate', 'York'],
   ['Studio 54, Berlin', 'Studio 54', undefined, 'Berlin'],
 ])('the street of %j is never its venue’s name', (location, venue, address, town) => {
   const place = splitLocation(location);

@@ -26,6 +26,12 @@ describe('dates', () => {
     ]);
   });
 
+  test('a second night after a comma is no hour', async () => {
+    expect(await entriesOf(dated('Apr 16, 17'))).toMatchObject([
+      { start: '2027-04-16T20:00', timeTba: true },
+    ]);
+  });
+
   test('one date that reads only one way settles the whole column, whatever was answered before', async () => {
     expect(await daysOf(dated('3/4/2027', '25/4/2027'), { dateOrder: 'monthFirst' })).toEqual([
       '2027-04-03',

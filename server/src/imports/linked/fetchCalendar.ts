@@ -36,6 +36,8 @@ export async function fetchCalendar(
       validators: { etag: headers.etag ?? null, lastModified: headers['last-modified'] ?? null },
     };
   } catch (error) {
+    // The reader's advice is to send another kind of file, which is no help with an address.
+    if (error instanceof Refusal && error.code === 'unreadable_file') throw notACalendar();
     throw error instanceof FetchFailure || error instanceof Refusal ? invalid({ url: error.message }) : error;
   }
 }

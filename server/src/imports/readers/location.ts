@@ -27,9 +27,8 @@ const partsOf = (text: string) =>
   text
     .replace(/^([^,]+, [A-Z]{2,3}) [-–—|@] (.+)/, '$2, $1')
     .replace(/ [-–—|@] (?=[^,]+, [A-Z]{2,3}$)(?!.* [-–—|@] )/, ', ')
-    .replace(/ \(([^()]+)\)/, (whole, inner: string) =>
-      isPlainlyStreet(inner.replace(/,.*/, '')) || /, [A-Z]{2,3}$/.test(inner) ? `, ${inner}` : whole,
-    )
+    .replace(/ \([^)]*, [^)]*\)+$/, (address) => address.replaceAll(' (', ', ').replaceAll(')', ''))
+    .replace(/ \(([^()]+)\)/, (whole, inner: string) => (isPlainlyStreet(inner) ? `, ${inner}` : whole))
     .replace(/(?<=\p{L}), (?=\d{1,3}[a-z]?, \d{4})/iu, ' ')
     .split(/ ?, ?|(?:^| )[-–—|@] (?=\d)/)
     .filter(Boolean);
@@ -81,18 +80,8 @@ export function splitLocation(source: string, venueIsKnown = false): ListedPlace
   }
   const [venue = text, ...area] = parts;
   if (venueIsKnown || REGION_CODE.test(withoutPostcode(area[0] ?? ''))) return { text, ...readArea(parts) };
-  return {
-    text,
-    venue,
-    ...readArea(
-      area.length > 0
-        ? area
-        : venue
-            .split(/ [-–] /)
-            .slice(1)
-            .slice(-1),
-    ),
-  };
+  const afterDash = /.* [-–] (?!the )(.+)/i.exec(venue)?.slice(1) ?? [];
+  return { text, venue, ...readArea(area.length > 0 ? area : afterDash) };
 }
 
 /** Exporters write 0, 0 for a place that they could not find. */

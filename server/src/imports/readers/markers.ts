@@ -63,9 +63,10 @@ const WHOLLY_MARKER = new RegExp(`^(?:${WORDS})$`, 'i');
 // Capitals set a word off only beside a word that is not in capitals: "CANCELLED PLANS" is a name.
 const SHOUTED = 'CANCELL?ED|SOLD[ -]?OUT|POSTPONED|TENTATIVE|HOLD';
 const SET_OFF_BY_CAPITALS = new RegExp(
-  String.raw`^\**(${SHOUTED})(?: DUE TO [A-Z]+)?(?:-| (?=\p{Lu}\p{Ll}))|(?:(?<=\p{Ll}\W?)-|(?<=\p{Lu}\p{Ll}+)(?<!\b(?:Almost|Nearly|Not)) )(${SHOUTED})[!*]*$`,
+  String.raw`^\**(${SHOUTED})(?: DUE TO [A-Z]+)?(?:-| (?=\p{Lu}\p{Ll}))|(?:(?<=\p{Ll}\W?)(?:-|, )|(?<=\p{Lu}\p{Ll}+)(?<!\b(?:Almost|Nearly|Not)) )(${SHOUTED})[!*]*$`,
   'u',
 );
+/** Spares most titles the slower searches above, so each word added to those needs its stem here. */
 const WORTH_A_LOOK =
   /cancel|sold|postpon|resched|tentat|confirm|tbc|pencil|hold|announc|publish|embargo|private|buy|clos|abges|annul|ausver|hours|^(?:dark|off|day|travel|no |open|avail|unbooked|busy|blocked|tb|n\/a|[-–—?])/i;
 

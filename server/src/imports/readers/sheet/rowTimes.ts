@@ -18,7 +18,8 @@ const TIME_AFTER_DATE = /^(?:T|[\s,@(–-]*(?:at |from |um |a las )?)((?:doors\W
 /** The time that shares a cell with a date. */
 function timeBeside(rest = ''): string {
   const time = TIME_AFTER_DATE.exec(rest.replace(STAMPED_OFFSET, ''))?.[1] ?? '';
-  return /^\d+ \p{L}{4}/u.test(time) ? '' : time;
+  // Neither "7 Seconds" nor the second night of "Apr 16, 17" is one.
+  return /^\d+ \p{L}{4}/u.test(time) || /^, ?\d\d?$/.test(rest) ? '' : time;
 }
 
 const startText = (row: ShowRow) => inPlainFigures(lineOf(row, 'time')) || timeBeside(row.date?.rest);
