@@ -28,6 +28,11 @@ function startOf({ day, start, assumedStart }: Entries): WallTime | null {
   return assumedStart && dayOf(assumedStart) === day ? assumedStart : null;
 }
 
+export function firstNightOf(entries: Entries): Day | null {
+  const start = startOf(entries);
+  return start && nightOf(start);
+}
+
 /** Doors at 23:30 for a start at 00:30 open on the date before. */
 const doorsFor = (start: WallTime, doors: Clock) =>
   doors <= clockOf(start) ? wallTimeOf(dayOf(start), doors) : wallTimeOnNight(nightOf(start), doors);

@@ -39,6 +39,15 @@ test('picked times are not dropped unasked', async () => {
   await waitFor(() => expect(screen.queryByText('Change times')).toBeNull());
 });
 
+test('a refused time keeps the sheet open, and its message goes once it is changed', async () => {
+  await press('Times');
+  await pickClock('End time (optional)', '20:00');
+  fireEvent.press(screen.getAllByRole('button', { name: /^Save$/ })[0]);
+  await screen.findByText('End must be later than the start');
+  await pickClock('End time (optional)', '23:00');
+  await waitFor(() => expect(screen.queryByText('End must be later than the start')).toBeNull());
+});
+
 test.each([
   ['Times', () => pickClock('Start time', '21:30'), /^Save$/],
   ['Move', () => press(/ 15: no shows$/), /^Move to \w+,/],

@@ -63,6 +63,7 @@ export function MoveSheet({ show, onClose }: { show: Show; onClose: () => void }
   );
   return (
     <Sheet isOpen isTall title="Move to another date" subtitle={show.title} onClose={leave} footer={footer}>
+      <Text>{consequencesOfMoving(show)}</Text>
       <MonthBar {...pages} />
       {pages.error && !pages.shows ? (
         <FailedState error={pages.error} onRetry={pages.refetch} />
@@ -75,7 +76,6 @@ export function MoveSheet({ show, onClose }: { show: Show; onClose: () => void }
           })}
         />
       )}
-      <Text>{consequencesOfMoving(show)}</Text>
     </Sheet>
   );
 }

@@ -28,6 +28,11 @@ export function TimesSheet({ show, onClose }: { show: Show; onClose: () => void 
   const refused = hasFailureCode(change.error, 'invalid') ? change.error.fields : undefined;
   const isStale = hasFailureCode(change.error, 'stale_edit');
 
+  function enter(clocks: Partial<typeof entries>) {
+    if (refused) change.reset();
+    setEntries({ ...entries, ...clocks });
+  }
+
   function save() {
     const version = isStale ? undefined : show.version;
     change.mutate(() => editShow(show.id, { ...times, version }, scope), {
@@ -46,8 +51,8 @@ export function TimesSheet({ show, onClose }: { show: Show; onClose: () => void 
     value: entries[name],
     suggested: times && likelyClock(name, times.startsAt),
     className: HALF_ROW,
-    onChange: (clock: string) => setEntries({ ...entries, [name]: clock }),
-    onClear: () => setEntries({ ...entries, [name]: null }),
+    onChange: (clock: string) => enter({ [name]: clock }),
+    onClear: () => enter({ [name]: null }),
   });
 
   const footer = (
@@ -74,7 +79,7 @@ export function TimesSheet({ show, onClose }: { show: Show; onClose: () => void 
         hint={show.timeTba ? 'Fans see Time TBA until you save this time.' : undefined}
         error={refused?.startsAt}
         value={entries.start}
-        onChange={(start) => setEntries({ ...entries, start })}
+        onChange={(start) => enter({ start })}
       />
       <View className={FIELD_ROW}>
         <TimeField label="Doors (optional)" error={refused?.doorsAt} {...optional('doors')} />

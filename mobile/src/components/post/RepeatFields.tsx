@@ -1,4 +1,3 @@
-import { nightOf } from '@contract/nights';
 import { patternsFrom, type RepeatChoices } from '@contract/repeatChoices';
 import { type Day, shiftDay, weekdayOf } from '@contract/time';
 import { View } from 'react-native';
@@ -6,7 +5,7 @@ import { sayWeekday } from '@/components/calendar/monthLayout';
 import { DateField } from '@/components/fields/dateFields';
 import { ChoiceGroup, FieldFrame, Pill, SwitchRow, TextField } from '@/design-system';
 import { toggled } from '@/posting/entries';
-import { timesOf } from '@/posting/times';
+import { firstNightOf } from '@/posting/times';
 import { ComingDates } from './ComingDates';
 import { Entry, useChangeEntries, useEntries } from './Entry';
 
@@ -99,20 +98,20 @@ function Pattern(props: Props) {
 
 export function RepeatFields() {
   const choices = useEntries(({ repeat }) => repeat);
-  const start = useEntries(timesOf)?.startsAt;
+  const night = useEntries(firstNightOf);
   const change = useChangeEntries();
   return (
     <View className="gap-4">
       <SwitchRow
         title="Repeats"
-        detail={start || !choices ? 'A weekly or monthly night' : 'Choose the first date above'}
+        detail={night || !choices ? 'A weekly or monthly night' : 'Choose the first date above'}
         icon="repeat"
         value={choices !== null}
         onChange={(repeats) => change({ repeat: repeats ? EVERY_WEEK : null })}
       />
-      {choices && start && (
+      {choices && night && (
         <Pattern
-          night={nightOf(start)}
+          night={night}
           choices={choices}
           onChange={(changes) => change({ repeat: { ...choices, ...changes } })}
         />

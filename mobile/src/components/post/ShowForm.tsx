@@ -7,6 +7,7 @@ import { useIsOnline } from '@/api/connection';
 import { OverlapWarning } from '@/components/calendar/OverlapWarning';
 import { Button, FormFailure, Page, Section } from '@/design-system';
 import { clashQueryOf } from '@/posting/requests';
+import { firstNightOf } from '@/posting/times';
 import { sayDay } from '@/utils/readerWords';
 import { CardPreview } from './CardPreview';
 import { ScrollToField, TextEntry, useChangeEntries, useEntries } from './Entry';
@@ -64,7 +65,7 @@ export function ShowForm({ form, submit, isBusy, failure, show, subtitle, childr
   // An address that is filled in already needs no look, so the date comes before it.
   const opensWithPlace = Boolean(form.formState.defaultValues?.place);
   const where = <WhereFields hostId={show && hostOf(show)} />;
-  const day = useWatch({ control: form.control, name: 'day' });
+  const night = useWatch({ control: form.control, compute: firstNightOf });
 
   const action = isPicking ? 'Preparing your file…' : show ? 'Save' : 'Publish';
   const footer = (
@@ -84,7 +85,7 @@ export function ShowForm({ form, submit, isBusy, failure, show, subtitle, childr
       <ScrollToField value={scrollTo}>
         <Page
           title={show ? 'Edit show' : 'Post a show'}
-          subtitle={[day && sayDay(day), subtitle].filter(Boolean).join(' · ')}
+          subtitle={[night && sayDay(night), subtitle].filter(Boolean).join(' · ')}
           hasBack
           footer={footer}
           scrollRef={page}
