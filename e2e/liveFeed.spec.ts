@@ -133,6 +133,25 @@ test('the feed keeps its place behind a show and behind another tab', async ({ s
   await expect(cardOf(page, 'Gig 03')).toBeInViewport();
 });
 
+test('"Near me" keeps a place far down the feed after a journey', async ({ server, openApp }) => {
+  await postGigs(await signUp(server, 'band'), 135);
+  const page = await openApp(await signUp(server), {
+    origin: { mode: 'device', label: 'Near me', ...NASHVILLE },
+  });
+  await expect(cardOf(page, 'Gig 01')).toBeVisible();
+  for (const title of ['Gig 40', 'Gig 80']) await scrollDownTo(page, title);
+  const top = await scrollDownTo(page, 'Gig 125');
+
+  const { lat, lng } = kmNorthOf(NASHVILLE, 5);
+  await page.context().setGeolocation({ latitude: lat, longitude: lng });
+  const reload = page.waitForResponse(/limit=100/);
+  await page.evaluate(() => globalThis.document.dispatchEvent(new Event('visibilitychange')));
+  await reload;
+  await expect(page.getByText('That is every match')).toBeAttached();
+  await expect(cardOf(page, 'Gig 125')).toContainText('3.1 mi');
+  expect(await topOf(cardOf(page, 'Gig 125'))).toBe(top);
+});
+
 test('a poster comes back to the feed at their new show, with no banner', async ({ server, openApp }) => {
   await postGigs(await signUp(server, 'band'), 30, kmNorthOf(NASHVILLE, 3));
   const venue = await signUp(server, 'venue');

@@ -39,18 +39,13 @@ async function whileListening<Answer>(load: () => Promise<Answer>) {
 }
 
 /** The first page, and further ones until they reach the show that `target` names. */
-async function loadListing(
-  filters: FeedFilters,
-  target: () => Show | undefined,
-  mostPages: number,
-  signal: AbortSignal,
-) {
+async function loadListing(filters: FeedFilters, target: () => Show | undefined, signal: AbortSignal) {
   const [firstPage, followedIds] = await Promise.all([
     fetchFeedPage(filters, signal),
     filters.following ? queryClient.fetchQuery({ ...followedIdsQuery, staleTime: 0 }) : [],
   ]);
   let listing = startListing(filters, followedIds, firstPage);
-  for (let pages = 1; pages < mostPages; pages++) {
+  for (let pages = 1; pages < MOST_PAGES_AT_ONCE; pages++) {
     const show = target();
     if (!listing.next || !show || reaches(listing, show)) break;
     listing = withPage(
@@ -66,7 +61,7 @@ export const listingQuery = (filters: FeedFilters, scrolledTo: () => Show | unde
   queryOptions({
     queryKey: feedKey(filters),
     queryFn: async ({ signal }): Promise<Listing> => {
-      const { answer, replay } = await whileListening(() => loadListing(filters, scrolledTo, 2, signal));
+      const { answer, replay } = await whileListening(() => loadListing(filters, scrolledTo, signal));
       return replay({ ...answer, markedIds: readListing(filters)?.waiting.map(({ id }) => id) ?? [] });
     },
     staleTime: 0,
@@ -97,8 +92,6 @@ export async function loadPagesUpTo(filters: FeedFilters, show: Show): Promise<v
 /** Loads again all that was loaded and swaps it in at once, so that the list never shrinks under its reader. */
 export async function catchUp(filters: FeedFilters, signal: AbortSignal): Promise<void> {
   const lastListed = () => readListing(filters)?.shows.at(-1);
-  const { answer, replay } = await whileListening(() =>
-    loadListing(filters, lastListed, MOST_PAGES_AT_ONCE, signal),
-  );
+  const { answer, replay } = await whileListening(() => loadListing(filters, lastListed, signal));
   changeListing(filters, (listing) => replay(caughtUpTo(listing, answer, readerNow())));
 }

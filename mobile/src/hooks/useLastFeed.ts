@@ -1,7 +1,7 @@
 import { PAGE_SIZE } from '@contract/paging';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { queryClient } from '@/api/queryClient';
 import { serverUrl } from '@/api/serverAddress';
 import { amended, type LastFeed, lastFeedOf } from '@/feed/lastFeed';
@@ -14,7 +14,7 @@ const SETTLED_MS = 8000;
 
 onSignOut(() => Image.clearDiskCache());
 
-/** Keeps the latest feed that is not a search on the phone, and returns what is kept. */
+/** Keeps the latest feed that is not a search on the phone, and returns the best stand-in for a missing listing. */
 export function useLastFeed(current: Listing | undefined): LastFeed | undefined {
   const { data } = useQuery<LastFeed>({
     queryKey: LAST_FEED_KEY,
@@ -43,5 +43,9 @@ export function useLastFeed(current: Listing | undefined): LastFeed | undefined 
     const timer = setTimeout(() => void Image.prefetch(flyerUrls.split(' '), 'disk'), SETTLED_MS);
     return () => clearTimeout(timer);
   }, [flyerUrls]);
-  return data;
+
+  // "Near me" loads afresh after a journey, and its reader may be further down than the kept feed goes.
+  const [latest, setLatest] = useState(current);
+  if (current && current !== latest) setLatest(current);
+  return latest ?? data;
 }
