@@ -1,4 +1,5 @@
 import { errorBodySchema, type FieldErrors } from '@contract/errors';
+import { countWords } from '@contract/showWords';
 
 /** A call that failed, with a message fit to show. `status` is 0 when the server gave no answer. */
 export class RequestFailure extends Error {
@@ -22,10 +23,8 @@ const UNANSWERED = {
 export const unanswered = (code: keyof typeof UNANSWERED): RequestFailure =>
   new RequestFailure(0, code, UNANSWERED[code]);
 
-function describeWait(seconds: number): string {
-  const [count, unit] = seconds < 60 ? [seconds, 'second'] : [Math.ceil(seconds / 60), 'minute'];
-  return `${count} ${unit}${count === 1 ? '' : 's'}`;
-}
+const describeWait = (seconds: number) =>
+  seconds < 60 ? countWords(seconds, 'second') : countWords(Math.ceil(seconds / 60), 'minute');
 
 export function refusal(status: number, body: unknown, retryAfter: string | null): RequestFailure {
   const { code, message, fields } = errorBodySchema.safeParse(body).data?.error ?? {

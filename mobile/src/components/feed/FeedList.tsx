@@ -3,9 +3,10 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { useIsFocused, useScrollToTop } from 'expo-router';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
-import { Platform, RefreshControl, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { refreshWidening } from '@/api/feedQueries';
-import { FailedState, showFailure, useBottomClearance, usePalette } from '@/design-system';
+import { usePullControl } from '@/components/lists/usePullControl';
+import { FailedState, showFailure, useBottomClearance } from '@/design-system';
 import type { FeedRow } from '@/feed/rows';
 import { useFeedPaging } from '@/hooks/useFeedPaging';
 import { CAN_GLIDE, type FeedListHandle, useFeedRows } from '@/hooks/useFeedRows';
@@ -59,7 +60,7 @@ export function FeedList({ filters, header }: { filters: FeedFilters; header?: R
     [rows],
   );
 
-  const palette = usePalette();
+  const pullControl = usePullControl(refreshing.isPending, refresh);
   const clearance = useBottomClearance();
   const ending = listing ? { error: paging.error, onRetry: paging.retry } : { error, onRetry: refetch };
 
@@ -91,15 +92,7 @@ export function FeedList({ filters, header }: { filters: FeedFilters; header?: R
             withoutRows()
           )
         }
-        refreshControl={
-          <RefreshControl
-            refreshing={refreshing.isPending}
-            onRefresh={refresh}
-            tintColor={palette.accentInk}
-            colors={[palette.accentInk]}
-            progressBackgroundColor={palette.raised}
-          />
-        }
+        refreshControl={pullControl}
       />
       <FeedSignals
         newCount={waiting.length}

@@ -7,7 +7,7 @@ import { BlankState, type NextStep } from '@/design-system';
 import { chooseFilters, hasTraits, NO_TRAITS, useFilterStore } from '@/store/filterStore';
 import { useMe } from '@/store/sessionStore';
 import { sayDistance } from '@/utils/readerWords';
-import { sayMatches } from './filterWords';
+import { NO_MATCHES, sayMatches } from './filterWords';
 
 const WIDER_DATES = { same: '', week: 'in the next 7 days', any: 'on any date' };
 const FARTHEST = sayDistance(DISTANCE_KM.max);
@@ -56,7 +56,7 @@ function useHelp(filters: FeedFilters): Help {
 }
 
 export function NoShows({ filters }: { filters: FeedFilters }) {
-  return <BlankState icon="music" title="No shows match — widen distance or dates." {...useHelp(filters)} />;
+  return <BlankState icon="music" title={NO_MATCHES} {...useHelp(filters)} />;
 }
 
 /** For an empty list whose first shows wait behind the banner. */

@@ -8,5 +8,7 @@ export const DATE_CHOICES = [
   { value: 'week', label: 'Next 7 days' },
 ] as const;
 
+export const NO_MATCHES = 'No shows match — widen distance or dates.';
+
 export const sayMatches = (count: number): string =>
   count > MAX_COUNTED ? `${MAX_COUNTED.toLocaleString('en')}+ shows` : countWords(count, 'show');

@@ -1,15 +1,8 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { RefreshControl, View } from 'react-native';
-import {
-  FailedState,
-  GUTTER,
-  showFailure,
-  Skeleton,
-  Spinner,
-  useBottomClearance,
-  usePalette,
-} from '@/design-system';
+import { View } from 'react-native';
+import { FailedState, GUTTER, showFailure, Skeleton, Spinner, useBottomClearance } from '@/design-system';
+import { usePullControl } from './usePullControl';
 
 /** As much of a query, paged or not, as a list needs. */
 interface Source {
@@ -52,7 +45,6 @@ function ListEnd({ source }: { source: Source }) {
 
 /** A list from the server, with its waiting, empty and failed states, pull to refresh and further pages. */
 export function LoadedList<Item>({ source, blank, skeleton = ROW_SKELETONS, onPull, ...list }: Props<Item>) {
-  const palette = usePalette();
   const clearance = useBottomClearance();
   const [isPulled, setPulled] = useState(false);
   const pull = async () => {
@@ -61,6 +53,7 @@ export function LoadedList<Item>({ source, blank, skeleton = ROW_SKELETONS, onPu
     setPulled(false);
     if (error) showFailure(error);
   };
+  const pullControl = usePullControl(isPulled, pull);
   // The list reports its end after every render. Asking again would cancel a refresh, or repeat a failure for ever.
   const wantsMore = source.hasNextPage && !source.isFetching && !source.isFetchNextPageError;
   const waiting = source.error ? <FailedState error={source.error} onRetry={source.refetch} /> : skeleton;
@@ -72,15 +65,7 @@ export function LoadedList<Item>({ source, blank, skeleton = ROW_SKELETONS, onPu
       onEndReached={() => wantsMore && source.fetchNextPage?.()}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={
-        <RefreshControl
-          refreshing={isPulled}
-          onRefresh={pull}
-          tintColor={palette.accentInk}
-          colors={[palette.accentInk]}
-          progressBackgroundColor={palette.raised}
-        />
-      }
+      refreshControl={pullControl}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: clearance }}
     />
   );

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { describeFailure } from '@/api/failures';
 import { FiltersSheet } from '@/components/feed/FiltersSheet';
+import { NO_MATCHES } from '@/components/feed/filterWords';
 import { Callout, FLOATING_PANEL, joinClasses, Spinner, Text } from '@/design-system';
 import { countShows } from './pinGroups';
 
@@ -14,7 +15,7 @@ function NoMatches() {
       <Callout
         icon="search"
         tone="secondary"
-        message="No shows match — widen distance or dates."
+        message={NO_MATCHES}
         action={{ label: 'Widen', onPress: () => setIsFiltering(true) }}
       />
       {isFiltering && <FiltersSheet onClose={() => setIsFiltering(false)} />}

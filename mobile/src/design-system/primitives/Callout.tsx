@@ -12,6 +12,7 @@ export interface CalloutProps {
   tone?: Exclude<Tone, 'onAccent'>;
   icon?: IconName;
   action?: NextStep;
+  /** Adds a cross, which takes the icon's room. */
   onPutAway?: () => void;
   className?: string;
 }
@@ -33,7 +34,7 @@ export function Callout({ message, title, tone = 'info', icon, action, onPutAway
         className,
       )}
     >
-      <Icon name={icon ?? ICONS[tone] ?? 'info'} size={18} tone={tone} />
+      {!onPutAway && <Icon name={icon ?? ICONS[tone] ?? 'info'} size={18} tone={tone} />}
       <View className="flex-1 gap-0.5 py-3">
         {Boolean(title) && <Text variant="row">{title}</Text>}
         <Text variant="label" tone={title ? 'secondary' : 'ink'}>
