@@ -107,6 +107,7 @@ export class Cell {
   }
 
   private firstFrom(instant: number) {
+    if (!Number.isFinite(instant)) return instant < 0 ? 0 : this.listings.length;
     let [low, high] = [0, this.listings.length];
     while (low < high) {
       const middle = (low + high) >>> 1;

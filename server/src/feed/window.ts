@@ -1,17 +1,16 @@
 import zoneAt from '@photostructure/tz-lookup';
+import { LRUCache } from 'lru-cache';
 import type { FeedFilters, FeedWindow } from '@contract/feed';
 import { endOfNight, nightOf, nightsOfPreset, startOfNight } from '@contract/nights';
-import { isoOf } from '@contract/time';
+import { MINUTE_MS, isoOf } from '@contract/time';
 import { invalid } from '../http/failure';
 import { instantOf, wallTimeAt } from '../zones';
 
 const isWholeNight = (end: string) => !end.includes('T');
 
-/** Reckons the date filter in the origin's zone. */
-export function windowOf(filters: FeedFilters, now: number): FeedWindow {
+function reckon(filters: FeedFilters, timeZone: string, now: number): FeedWindow {
   if (filters.when && (filters.from ?? filters.to))
     throw invalid({ when: 'Give either when, or from and to' });
-  const timeZone = zoneAt(filters.lat, filters.lng);
   const at = (time: string) => instantOf(time, timeZone);
   const tonight = nightOf(wallTimeAt(now, timeZone));
 
@@ -30,4 +29,18 @@ export function windowOf(filters: FeedFilters, now: number): FeedWindow {
     tonight,
     tonightEndsAt: isoOf(at(endOfNight(tonight))),
   };
+}
+
+const presetWindows = new LRUCache<string, FeedWindow>({ max: 2000 });
+
+/** Reckons the date filter in the origin's zone. */
+export function windowOf(filters: FeedFilters, now: number): FeedWindow {
+  const timeZone = zoneAt(filters.lat, filters.lng);
+  if (filters.from ?? filters.to) return reckon(filters, timeZone, now);
+
+  // Nights turn on the minute, so everyone in a zone shares a preset's window for that long.
+  const key = `${timeZone} ${filters.when} ${Math.floor(now / MINUTE_MS)}`;
+  let window = presetWindows.get(key);
+  if (!window) presetWindows.set(key, (window = reckon(filters, timeZone, now)));
+  return window;
 }
