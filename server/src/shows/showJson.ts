@@ -5,7 +5,7 @@ import { findShows } from './queries';
 import { toShow } from './storedShow';
 import type { StoredShow } from './storedShow';
 
-const CACHE_BYTES = 24 * 1024 * 1024;
+const CACHE_BYTES = 48 * 1024 * 1024;
 const ROOM_FOR_NUMBERS = 80;
 const COMMA = ','.charCodeAt(0);
 
