@@ -114,6 +114,7 @@ test.each([
     'one cell of coordinates',
     'name,address,geolocation\nThe Loft,"Level 2, 9 Vine Row","(33.9583, -83.3801)"',
   ],
+  ['full-width digits', 'name,address,lat,lon\nThe Loft,"Level 2, 9 Vine Row",３３.９５８３,−８３.３８０１'],
 ])('a city’s list of venues with %s', async (_layout, text) => {
   const { suggest, importText } = await startWithBand();
   await importText(text);
