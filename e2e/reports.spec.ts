@@ -17,6 +17,8 @@ test('Check 8: Auto-hide after reports', async ({ server, openApp }) => {
   await page.getByLabel('Note (optional)').fill('The room is shut that night');
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('button', { name: 'Send report' })).toBeHidden();
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Keep editing' }).click();
   await page.getByRole('button', { name: 'Send report' }).click();
   await expect(page.getByText('This show is not available')).toBeVisible();

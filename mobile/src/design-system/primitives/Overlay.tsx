@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { createStacking } from '../stacking';
+
+const useIsOnTop = createStacking();
 
 interface Props {
   label: string;
@@ -13,6 +16,7 @@ interface Props {
  * plain view on the window. Elsewhere Modal brings Android's back button, and a browser's Escape and focus trap.
  */
 export function Overlay({ label, onClose, children }: Props) {
+  const isOnTop = useIsOnTop();
   if (Platform.OS === 'ios') {
     return <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{children}</FullWindowOverlay>;
   }
@@ -22,6 +26,7 @@ export function Overlay({ label, onClose, children }: Props) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={!isOnTop}
       onRequestClose={onClose}
     >
       {children}

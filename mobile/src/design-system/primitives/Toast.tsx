@@ -1,8 +1,9 @@
-import { useEffect, useId } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { describeFailure } from '@/api/failures';
+import { createStacking } from '../stacking';
 import { POST_BUTTON_RISE, TAB_BAR_HEIGHT } from '../tokens';
 import { Callout, type CalloutProps } from './Callout';
 
@@ -11,7 +12,8 @@ const SHOWN_WITH_ACTION_MS = 8000;
 
 type ToastOptions = Pick<CalloutProps, 'tone' | 'icon' | 'action'>;
 
-const useToasts = create<{ toast?: CalloutProps; outlets: string[] }>(() => ({ outlets: [] }));
+const useToasts = create<{ toast?: CalloutProps }>(() => ({}));
+const useIsNewestOutlet = createStacking();
 const dismiss = () => useToasts.setState({ toast: undefined });
 
 export function showToast(message: string, options: ToastOptions = {}): void {
@@ -24,15 +26,9 @@ export const showFailure = (error: unknown): void => showToast(describeFailure(e
 
 /** The app has one outlet and each open sheet another. The newest draws the toast, so that no sheet covers it. */
 export function ToastOutlet({ isInSheet = false }) {
-  const id = useId();
   const insets = useSafeAreaInsets();
   const toast = useToasts((state) => state.toast);
-  const isNewest = useToasts(({ outlets }) => outlets.at(-1) === id);
-
-  useEffect(() => {
-    useToasts.setState(({ outlets }) => ({ outlets: [...outlets, id] }));
-    return () => useToasts.setState(({ outlets }) => ({ outlets: outlets.filter((other) => other !== id) }));
-  }, [id]);
+  const isNewest = useIsNewestOutlet();
 
   // The app's own outlet keeps the time, which a sheet's opening must not start again.
   useEffect(() => {
