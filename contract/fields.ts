@@ -1,6 +1,8 @@
 import * as z from 'zod';
 
-const withoutNul = (text: string) => !text.includes('\0');
+// PostgreSQL cannot store a NUL, and UTF-8 cannot carry half of a surrogate pair.
+const NOT_TEXT = /[\0\ud800-\udfff]/u;
+const ALL_INVISIBLE = /^[\s\p{Cc}\p{Cf}]+$/u;
 
 /** Trimmed text, with messages that name the field by its label. */
 export function textField(label: string, min: number, max: number) {
@@ -10,7 +12,8 @@ export function textField(label: string, min: number, max: number) {
     .trim()
     .min(min, min === 1 ? missing : `${label} must be at least ${min} characters`)
     .max(max, `${label} must be at most ${max.toLocaleString('en')} characters`)
-    .refine(withoutNul, `${label} holds a character that is not text`);
+    .refine((text) => min === 0 || !ALL_INVISIBLE.test(text), missing)
+    .refine((text) => !NOT_TEXT.test(text), `${label} holds a character that is not text`);
 }
 
 export const MAX_URL_LENGTH = 2000;
