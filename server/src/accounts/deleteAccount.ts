@@ -1,3 +1,4 @@
+import type { Me } from '@contract/accounts';
 import { saveListings } from '../calendars/venueLink';
 import type { Work } from '../context';
 import { batchesOf } from '../db/batches';
@@ -7,6 +8,7 @@ import { findShows, selectShows } from '../shows/queries';
 import { countRsvp, saveShows } from '../shows/save';
 import type { StoredShow } from '../shows/storedShow';
 import { recheckStreams } from './sessions';
+import { requireUser, toMe } from './users';
 
 const SHOWS_PER_STEP = 100;
 
@@ -33,8 +35,9 @@ async function cancelFutureShows(work: Work, ownerId: string) {
   await saveListings(work, cancellations);
 }
 
-export async function deleteAccount(work: Work, userId: string): Promise<void> {
+export async function deleteAccount(work: Work, userId: string): Promise<Me> {
   const { db } = work;
+  const user = await requireUser(work, userId);
   const attended = await db.deleteFrom('rsvps').where('userId', '=', userId).returning('showId').execute();
   const linked = await db
     .selectFrom('showBands')
@@ -45,7 +48,7 @@ export async function deleteAccount(work: Work, userId: string): Promise<void> {
     .execute();
 
   await cancelFutureShows(work, userId);
-  // Sessions, RSVPs, saves, follows and all else that belongs to the account go with its row.
+  // Sessions, saves, follows and all else that belongs to the account go with its row.
   await db.deleteFrom('users').where('id', '=', userId).execute();
   await setMediaUses(work, [{ holderId: userId, urls: [] }]);
   await recheckStreams(work, userId);
@@ -57,4 +60,5 @@ export async function deleteAccount(work: Work, userId: string): Promise<void> {
     const edits = shows.map((before) => ({ before, after: withoutAccount(before, userId) }));
     await saveShows(work, edits);
   }
+  return toMe(user);
 }

@@ -70,8 +70,9 @@ export const accountRoutes: Routes = (api, context) => {
     return reply.code(204).send();
   });
 
-  api.delete('/me', { schema: { summary: 'Delete the account' } }, async ({ viewer }, reply) => {
-    await context.write((work) => deleteAccount(work, viewer.id));
-    return reply.code(204).send();
-  });
+  api.delete(
+    '/me',
+    { schema: { summary: 'Delete the account, and get it as it was', response: { 200: meSchema } } },
+    ({ viewer }) => context.write((work) => deleteAccount(work, viewer.id)),
+  );
 };

@@ -26,6 +26,17 @@ test('a faulty edit names its fields and changes nothing', async () => {
   expect((await band.get('/me')).body).toEqual(band.user);
 });
 
+test('a name is counted in characters, and must be text that can be seen', async () => {
+  const fan = await signUp(await startTestServer());
+  const faultOf = async (displayName) => (await fan.patch('/me', { displayName })).body.error?.message;
+
+  expect(await faultOf('🎸'.repeat(40))).toBeUndefined();
+  expect(await faultOf('🎸')).toBe('Display name must be at least 2 characters');
+  expect(await faultOf('\u200b \u200b')).toBe('Display name is required');
+  for (const broken of ['Tin\0Whistle', 'Tin 🎸'.slice(0, -1)])
+    expect(await faultOf(broken)).toBe('Display name holds a character that is not text');
+});
+
 test('an avatar must be one’s own upload', async () => {
   const server = await startTestServer();
   const [fan, other] = [await signUp(server), await signUp(server)];
@@ -77,7 +88,7 @@ test('deleting an account cancels its future shows, tells their attendees and wi
   server.advanceClock(DAY_MS);
   const stream = await openStream(server, band);
 
-  expect((await band.delete('/me')).status).toBe(204);
+  expect((await band.delete('/me')).body).toEqual(band.user);
   await stream.ended;
   const read = async ({ id }) => (await fan.get(`/shows/${id}`)).body;
   expect(await read(played)).toMatchObject({ status: 'active', owner: null });

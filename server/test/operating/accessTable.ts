@@ -105,5 +105,5 @@ export const ACCESS = [
   ['POST /reports/{userReport}/hide', moderators(200)],
 
   ['DELETE /me/session', signedIn(204)],
-  ['DELETE /me', signedIn(204)],
+  ['DELETE /me', signedIn(200)],
 ];
