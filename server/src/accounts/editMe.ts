@@ -43,7 +43,8 @@ export async function editMe(
   if (user.place && changes.place !== undefined) changes.addressIsPublic ??= 0;
 
   const edited = await updateUser(work, user, changes);
-  if (edited.displayName !== user.displayName) {
+  // A hidden account must not write on other people's shows by renaming itself.
+  if (edited.displayName !== user.displayName && !user.hidden) {
     await carryNewName(work, userId, user.displayName, edited.displayName);
   }
   return toMe(edited);

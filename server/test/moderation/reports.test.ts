@@ -112,6 +112,16 @@ test('only a moderator hides an account, which hides its profile and shows and s
   expect((await fan.put(`/follows/${band.id}`)).status).toBe(404);
 });
 
+test('a hidden band’s new name does not reach other people’s shows', async () => {
+  const { server, band, fan, decide } = await aScene();
+  const venue = await signUp(server, 'venue');
+  const { id } = await venue.postShow({ lineup: [{ name: 'A band', userId: band.id }] });
+  await decide((await fan.post('/reports', reportOf(band))).body, 'hide');
+
+  expect((await band.patch('/me', { displayName: 'Cheap pills' })).status).toBe(200);
+  expect((await fan.get(`/shows/${id}`)).body.lineup).toMatchObject([{ name: 'A band' }]);
+});
+
 test('the queue keeps the reports on one target together, with the content in view', async () => {
   const { server, band, fan, show, queue } = await aScene();
   const reports = [];
