@@ -59,6 +59,20 @@ test('an address that has a password account is linked only with that password, 
   expect((await google()).body.user).toMatchObject({ id: band.id, hasPassword: true });
 });
 
+test('linking allows ten wrong passwords, however many tokens they come with', async () => {
+  const { server, google } = await start({ GOOGLE_CLIENT_IDS: CLIENT_ID, RATE_LIMITS: 'on' });
+  await signUp(server, 'band', { email: 'listener@example.com' });
+
+  const statuses = [];
+  while (statuses.length < 11)
+    statuses.push((await google({ idToken: idToken({ nonce: statuses.length }), password: 'guess' })).status);
+
+  expect(statuses).toEqual([...Array(10).fill(401), 429]);
+  const neighbour = idToken({ sub: '2002', email: 'neighbour@example.com' });
+  expect((await google({ ...identity, idToken: neighbour })).status).toBe(200);
+  expect((await google({ idToken: 'hello', password: 'guess' })).status).toBe(401);
+});
+
 test('a Google account has no password until it sets one', async () => {
   const { server, google } = await start();
   const fan = accountOf(server, (await google(identity)).body);

@@ -71,10 +71,11 @@ test('posts, uploads, imports, reports and streams are limited for each account'
     posts: await triesUntilRefused(() => band.post('/shows', body)),
     uploads: await triesUntilRefused(() => band.post('/media')),
     imports: await triesUntilRefused(() => band.post('/imports')),
+    corrections: await triesUntilRefused(() => band.patch('/imports/none', {})),
     reports: await triesUntilRefused(() =>
       band.post('/reports', { targetType: 'user', targetId: other.id, reason: 'spam' }),
     ),
     streams: await triesUntilRefused(openAndClose),
-  }).toEqual({ posts: 200, uploads: 299, imports: 120, reports: 60, streams: 300 });
+  }).toEqual({ posts: 200, uploads: 299, imports: 120, corrections: 900, reports: 60, streams: 300 });
   expect((await other.postShow()).status).toBe('active');
 });
