@@ -8,7 +8,7 @@ import type { LoggedChange } from './changeLog';
 import { framesOwed, inboxOf, topicsOf } from './deliveries';
 import type { Audience, Topic } from './deliveries';
 import { CHANGES_PER_READ, replay, resetStream } from './replay';
-import { frame, sendFrames } from './stream';
+import { frame, isOpen, sendFrames } from './stream';
 import type { Stream } from './stream';
 
 const STREAMS_PER_TURN = 250;
@@ -46,18 +46,19 @@ export class Hub implements Audience {
   async add(stream: Stream, latestId: number): Promise<void> {
     // An id from the future was given by another store, such as the one before a restore.
     if (stream.position > latestId) resetStream(stream, latestId);
-    while (stream.position < Math.max(latestId, this.position)) {
+    while (isOpen(stream) && stream.position < Math.max(latestId, this.position)) {
       await replay(this.context, stream, Math.max(latestId, this.position));
-      await this.checkSession(stream);
     }
     if (this.isClosed) stream.response.end();
-    if (stream.response.writableEnded || stream.response.destroyed) return;
+    if (!isOpen(stream)) return;
 
     if (stream.wantsGreeting) sendFrames(stream, [frame(stream.position, 'heartbeat', {})]);
     this.streams.add(stream);
     for (const topic of topicsOf(stream))
       this.byTopic.set(topic, (this.byTopic.get(topic) ?? new Set()).add(stream));
     stream.response.on('close', () => this.remove(stream));
+    // The session may have ended since the request came in. From here on, the change log tells of that.
+    await this.checkSession(stream);
   }
 
   async close(): Promise<void> {

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { Scope } from '../context';
 import { changesBetween } from './changeLog';
 import { framesOwed } from './deliveries';
-import { frame, sendFrames } from './stream';
+import { MAX_UNSENT_BYTES, frame, sendFrames } from './stream';
 import type { Stream } from './stream';
 
 export const CHANGES_PER_READ = 200;
@@ -18,7 +18,8 @@ async function framesMissed(scope: Scope, stream: Stream, lastId: number): Promi
     const changes = await changesBetween(scope.db, firstId, Math.min(lastId, firstId + CHANGES_PER_READ - 1));
     if (changes[0]?.id !== firstId) return undefined;
     frames.push(...((await framesOwed(scope, audience, changes)).get(stream) ?? []));
-    if (frames.length > MAX_EVENTS_REPLAYED) return undefined;
+    const bytes = frames.reduce((sum, { length }) => sum + length, 0);
+    if (frames.length > MAX_EVENTS_REPLAYED || bytes > MAX_UNSENT_BYTES) return undefined;
     await setImmediate();
   }
   return frames;

@@ -3,7 +3,7 @@ import type { Area } from '@contract/geo';
 import type { LiveEvents } from '@contract/live';
 import type { Viewer } from '../accounts/sessions';
 
-const MAX_UNSENT_BYTES = 1024 * 1024;
+export const MAX_UNSENT_BYTES = 1024 * 1024;
 
 /** One open `GET /shows/stream`. */
 export interface Stream {
@@ -16,6 +16,8 @@ export interface Stream {
   position: number;
   response: ServerResponse;
 }
+
+export const isOpen = ({ response }: Stream): boolean => !response.writableEnded && !response.destroyed;
 
 export function frame<Name extends keyof LiveEvents>(
   id: number,

@@ -1,5 +1,9 @@
+import { PassThrough } from 'node:stream';
 import { expect, test, vi } from 'vitest';
-import { describeChange, recordChanges } from '../../src/live/changeLog';
+import { hashToken } from '../../src/accounts/sessions';
+import { viewerLoader } from '../../src/accounts/viewerLoader';
+import { describeChange, latestChangeId, recordChanges } from '../../src/live/changeLog';
+import { Hub } from '../../src/live/hub';
 import { findShows } from '../../src/shows/queries';
 import { saveShow } from '../../src/shows/save';
 import { NASHVILLE, hoursFromNow, kmNorthOf, signUp } from '../support/apiClient';
@@ -97,6 +101,7 @@ test('a client that is too far behind, or ahead, is told to reset and then carri
   const beforePruning = await lastEventId();
   await band.postShow();
   const { id } = await band.postShow({ startsAt: hoursFromNow(24 * 9) });
+  const wordy = await band.postShow({ description: '音'.repeat(1000) });
   server.setClock(hoursFromNow(24 * 4));
   await server.runJobs();
   await expectReset(beforePruning);
@@ -104,8 +109,26 @@ test('a client that is too far behind, or ahead, is told to reset and then carri
   const beforeFlood = await lastEventId();
   await logEdits(id, 600);
   await expectReset(beforeFlood);
+
+  const beforeMegabytes = await lastEventId();
+  await logEdits(wordy.id, 400);
+  await expectReset(beforeMegabytes);
   await expectReset('99999999');
   await expectReset('nonsense');
+});
+
+test('a stream ends whose session ended while it was being opened', async ({ onTestFinished }) => {
+  const { server, fan } = await scene();
+  const viewer = await viewerLoader(server.context).load(hashToken(fan.token));
+  await fan.delete('/me/session');
+  const position = await latestChangeId(server.context.db);
+  const hub = new Hub(server.context, position);
+  onTestFinished(() => hub.close());
+  const response = new PassThrough();
+
+  await hub.add({ viewer, watched: [], position, response }, position);
+
+  expect(response.writableEnded).toBe(true);
 });
 
 test('a burst of RSVPs arrives as a few counts, the last of them right', async () => {
