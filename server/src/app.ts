@@ -4,17 +4,20 @@ import fastify, { LogController } from 'fastify';
 import type { FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { MINUTE_MS } from '@contract/time';
 import type { Context } from './context';
 import { guardRoutes } from './http/access';
 import type { Api } from './http/api';
-import { answerError } from './http/errors';
-import { describeRoutes } from './http/openapi';
 import { proxyTrust } from './http/clientAddress';
+import { answerError } from './http/errors';
+import { Refusal } from './http/failure';
+import { describeRoutes } from './http/openapi';
 import { limitRates } from './http/rateLimits';
 import { ALL_ROUTES } from './subjects';
 
 const IDLE_SWEEP_MS = 50;
 const SHUTDOWN_GRACE_MS = 25_000;
+const SLOWEST_UPLOAD_MS = 30 * MINUTE_MS;
 
 /** Writes and failures are logged by route, never by URL: a query can hold a position. */
 function logRequests(api: Api) {
@@ -32,11 +35,18 @@ function logRequests(api: Api) {
   });
 }
 
-/** Many clients send a JSON content type with every call, also those that have no body. */
-function acceptEmptyJson(api: Api) {
+/** Many clients name a content type, JSON or a form's, also in a call that has no body. */
+function acceptEmptyBodies(api: Api) {
   const parseJson = api.getDefaultJsonParser('error', 'error');
   api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
     text === '' ? done(null) : parseJson(request, text, done),
+  );
+  api.addContentTypeParser<Buffer>('*', { parseAs: 'buffer' }, (_request, { length }, done) =>
+    done(
+      length === 0
+        ? null
+        : new Refusal(415, 'refused', 'Send JSON as application/json, or a file in a multipart form'),
+    ),
   );
 }
 
@@ -54,6 +64,8 @@ export async function buildApp(context: Context): Promise<Api> {
   const api = fastify({
     loggerInstance,
     frameworkErrors: answerError,
+    requestTimeout: SLOWEST_UPLOAD_MS,
+    return503OnClosing: false,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: proxyTrust(context.settings.trustProxy),
   }).withTypeProvider<ZodTypeProvider>();
@@ -67,7 +79,7 @@ export async function buildApp(context: Context): Promise<Api> {
   });
   await api.register(multipart);
   api.setErrorHandler(answerError);
-  acceptEmptyJson(api);
+  acceptEmptyBodies(api);
   hangUpWhenClosing(api);
   guardRoutes(api, context);
   if (context.settings.rateLimits) limitRates(api);

@@ -1,9 +1,9 @@
 import { access, constants, mkdir } from 'node:fs/promises';
-import { pino } from 'pino';
 import type { Logger } from 'pino';
 import { openStore } from './db/store';
 import type { Store } from './db/store';
 import type { Db } from './db/tables';
+import { openLog } from './log';
 import { loggingPushSender } from './notices/pushSender';
 import type { PushSender } from './notices/pushSender';
 import { openGazetteer } from './places/gazetteer';
@@ -43,15 +43,12 @@ async function ensureWritable(folder: string) {
 
 export async function openContext(
   settings: Settings,
-  given: Partial<Pick<Scope, 'now' | 'pushSender' | 'log'>> = {},
+  given: Partial<Pick<Scope, 'now' | 'pushSender'>> = {},
 ): Promise<Context> {
   await ensureWritable(settings.dataDir);
   await ensureWritable(settings.mediaDir);
-  const {
-    now = Date.now,
-    log = pino({ level: settings.logLevel }),
-    pushSender = loggingPushSender(log),
-  } = given;
+  const log = openLog(settings.logLevel);
+  const { now = Date.now, pushSender = loggingPushSender(log) } = given;
   const store = await openStore(settings);
   const scope: Scope = { db: store.db, now, settings, gazetteer: openGazetteer(settings), pushSender, log };
 

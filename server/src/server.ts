@@ -1,11 +1,22 @@
 import { buildApp } from './app';
 import { openContext } from './context';
+import type { Api } from './http/api';
 import { createJobRunner } from './jobs';
 import type { Settings } from './settings';
 import { followZoneRules } from './shows/zoneRules';
 import { ALL_JOBS } from './subjects';
 
 export const greetingFor = (url: string): string => `Local Gigs is running at ${url} (Ctrl+C stops it)`;
+
+function listen(api: Api, { host, port }: Settings) {
+  return api.listen({ host, port, listenTextResolver: greetingFor }).catch((cause: NodeJS.ErrnoException) => {
+    const message =
+      cause.code === 'EADDRINUSE'
+        ? `Port ${port} is already in use; set PORT to another`
+        : `Cannot listen at that HOST and PORT: ${cause.message}`;
+    throw new Error(message, { cause });
+  });
+}
 
 export async function startServer(settings: Settings, given?: Parameters<typeof openContext>[1]) {
   const context = await openContext(settings, given);
@@ -20,15 +31,9 @@ export async function startServer(settings: Settings, given?: Parameters<typeof 
   try {
     await followZoneRules(context);
     const demoSignIns = settings.demo ? await (await import('./demo/fillDemo')).fillDemo(context) : undefined;
-    const url = await api.listen({
-      host: settings.host,
-      port: settings.port,
-      listenTextResolver: greetingFor,
-    });
-    return { url, demoSignIns, api, context, jobs, stop };
+    return { url: await listen(api, settings), demoSignIns, api, context, jobs, stop };
   } catch (error) {
     await stop();
-    if (Object(error).code !== 'EADDRINUSE') throw error;
-    throw new Error(`Port ${settings.port} is already in use; set PORT to another`, { cause: error });
+    throw error;
   }
 }

@@ -2,6 +2,7 @@ import { join, resolve } from 'node:path';
 import * as z from 'zod';
 
 const PORT_MESSAGE = 'must be a whole number from 0 to 65535';
+const ORIGIN_MESSAGE = 'must be an address with no path, such as https://gigs.example';
 const listOf = (text: string) => text.split(',').map((item) => item.trim());
 
 const addressOrRange = z.union(
@@ -34,7 +35,8 @@ const environmentSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres:// (leave it unset for SQLite)')
     .optional(),
   PUBLIC_URL: z
-    .url({ protocol: /^https?$/, error: 'must be an address such as https://gigs.example' })
+    .url({ error: ORIGIN_MESSAGE, abort: true })
+    .regex(/^https?:\/\/[^/?#]+\/*$/i, ORIGIN_MESSAGE)
     .optional(),
   TRUST_PROXY: trustedProxies.default(0),
   FETCH_ALLOW: addressList.default([]),
@@ -49,7 +51,7 @@ const environmentSchema = z.object({
 export type Environment = Record<string, string | undefined>;
 
 export function readSettings(environment: Environment, { demo = false } = {}) {
-  const given = Object.entries(environment).filter(([, value]) => value);
+  const given = Object.entries(environment).filter(([, value]) => value?.trim());
   const { data: env, error } = environmentSchema.safeParse(Object.fromEntries(given));
   if (error)
     throw new Error(error.issues.map(({ path, message }) => `${String(path[0])} ${message}`).join('; '));

@@ -3,19 +3,23 @@ import type { Command } from 'commander';
 import { emailField } from '@contract/accounts';
 import { withContext } from '../cli/withContext';
 import type { Work } from '../context';
+import { requireStore } from '../db/store';
+import { readSettings } from '../settings';
 import { hashPassword } from './passwords';
 import { endOtherSessions } from './sessions';
 import type { UserRow } from './tables';
 import { findUserBy, updateUser } from './users';
 
-const changeAccount = (email: string, change: (work: Work, user: UserRow) => Promise<unknown>) =>
-  withContext((context) =>
+function changeAccount(email: string, change: (work: Work, user: UserRow) => Promise<unknown>) {
+  requireStore(readSettings(process.env));
+  return withContext((context) =>
     context.write(async (work) => {
       const user = await findUserBy(work, 'email', emailField.safeParse(email).data ?? '');
       if (!user) throw new Error(`No account has the e-mail address ${email}`);
       await change(work, user);
     }),
   );
+}
 
 const setModerator = (isModerator: UserRow['isModerator']) => async (email: string) => {
   await changeAccount(email, (work, user) => updateUser(work, user, { isModerator }));

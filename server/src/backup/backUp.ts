@@ -3,7 +3,7 @@ import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { sqliteFileIn } from '../db/sqlite';
-import { withStore } from '../db/store';
+import { requireStore, withStore } from '../db/store';
 import type { Store } from '../db/store';
 import type { Settings } from '../settings';
 import { copyMedia, mediaFolderIn } from './copyMedia';
@@ -22,9 +22,7 @@ async function snapshot(store: Store, dataDir: string) {
 }
 
 export async function backUp(settings: Settings, backupDir: string): Promise<void> {
-  if (!settings.databaseUrl && !existsSync(sqliteFileIn(settings.dataDir))) {
-    throw new Error(`There is no store in ${settings.dataDir}; check DATA_DIR`);
-  }
+  requireStore(settings);
   if (!existsSync(settings.mediaDir))
     throw new Error(`There is no media folder at ${settings.mediaDir}; check MEDIA_DIR`);
   await mkdir(backupDir, { recursive: true, mode: 0o700 });
@@ -33,8 +31,11 @@ export async function backUp(settings: Settings, backupDir: string): Promise<voi
   // The database is taken first, so that all its files exist, and moved in last, so that it marks a whole backup.
   const unfinished = join(backupDir, 'unfinished');
   await mkdir(unfinished);
-  await withStore(settings, (store) => snapshot(store, unfinished));
-  await copyMedia(settings.mediaDir, mediaFolderIn(backupDir));
-  await rename(sqliteFileIn(unfinished), sqliteFileIn(backupDir));
-  await rm(unfinished, { recursive: true });
+  try {
+    await withStore(settings, (store) => snapshot(store, unfinished));
+    await copyMedia(settings.mediaDir, mediaFolderIn(unfinished));
+    for (const pathIn of [mediaFolderIn, sqliteFileIn]) await rename(pathIn(unfinished), pathIn(backupDir));
+  } finally {
+    await rm(unfinished, { recursive: true });
+  }
 }

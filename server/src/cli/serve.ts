@@ -6,10 +6,13 @@ async function serve({ demo = false }) {
   const { greetingFor, startServer } = await import('../server');
   const server = await startServer(settings);
   server.jobs.start();
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.stop());
   if (server.demoSignIns) console.log(server.demoSignIns);
   // A log collector gets only JSON, where the address is logged too.
   if (process.stdout.isTTY || settings.logLevel !== 'info') console.log(greetingFor(server.url));
+
+  // The listeners stay, since a signal comes twice when it is sent to the process group and npm passes it on too.
+  await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  await server.stop();
 }
 
 export function addServeCommand(program: Command): void {

@@ -1,3 +1,4 @@
+import { accessSync, constants } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { SqliteDialect } from 'kysely';
@@ -37,6 +38,8 @@ export function isSqliteInUse(dataDir: string): boolean {
 
 export function sqliteEngine(dataDir: string): Engine {
   const writer = new Database(sqliteFileIn(dataDir), { timeout: LOCK_WAIT_MS });
+  // SQLite opens a file that it may not write without complaint.
+  accessSync(writer.name, constants.W_OK);
   writer.pragma('journal_mode = WAL');
   writer.pragma('synchronous = FULL');
   writer.pragma('foreign_keys = ON');

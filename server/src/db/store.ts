@@ -1,8 +1,9 @@
+import { existsSync } from 'node:fs';
 import { CompiledQuery, Kysely } from 'kysely';
 import type { Settings } from '../settings';
 import type { Engine } from './engine';
 import { migrate } from './migrate';
-import { isSqliteInUse, sqliteEngine } from './sqlite';
+import { isSqliteInUse, sqliteEngine, sqliteFileIn } from './sqlite';
 import type { Db, Tables } from './tables';
 
 export interface Store {
@@ -72,8 +73,15 @@ function storeOn(engine: Engine): Store {
 // Loaded on demand, so that a SQLite server does not carry the driver.
 const postgres = () => import('./postgres');
 
-/** Opens the database and brings it to this release's format. */
-export async function openStore({ databaseUrl, dataDir }: StoreAddress): Promise<Store> {
+function cannotOpen({ databaseUrl, dataDir }: StoreAddress, cause: unknown): never {
+  const { message, code } = Object(cause);
+  const where = databaseUrl ? 'at DATABASE_URL' : `in ${dataDir}`;
+  throw new Error(`Cannot open the database ${where}: ${message || code}`, { cause });
+}
+
+/** Opens the database, making it if need be, and brings it to this release's format. */
+export async function openStore(address: StoreAddress): Promise<Store> {
+  const { databaseUrl, dataDir } = address;
   let store: Store | undefined;
   try {
     store = storeOn(databaseUrl ? (await postgres()).postgresEngine(databaseUrl) : sqliteEngine(dataDir));
@@ -81,11 +89,7 @@ export async function openStore({ databaseUrl, dataDir }: StoreAddress): Promise
     return store;
   } catch (cause) {
     await store?.close();
-    const { message, code } = Object(cause);
-    throw new Error(
-      `Cannot open the database ${databaseUrl ? 'at DATABASE_URL' : `in ${dataDir}`}: ${message || code}`,
-      { cause },
-    );
+    cannotOpen(address, cause);
   }
 }
 
@@ -94,7 +98,18 @@ export async function withStore(address: StoreAddress, use: (store: Store) => Pr
   await use(store).finally(() => store.close());
 }
 
+/** Keeps a command that was run without the server's settings from making a new, empty store. */
+export function requireStore({ databaseUrl, dataDir }: StoreAddress): void {
+  if (databaseUrl || existsSync(sqliteFileIn(dataDir))) return;
+  throw new Error(`There is no store in ${dataDir}; give the server’s DATA_DIR or DATABASE_URL`);
+}
+
 /** Ask before opening the store, since this process would count too. */
-export async function isStoreInUse({ databaseUrl, dataDir }: StoreAddress): Promise<boolean> {
-  return databaseUrl ? (await postgres()).isPostgresInUse(databaseUrl) : isSqliteInUse(dataDir);
+export async function isStoreInUse(address: StoreAddress): Promise<boolean> {
+  const { databaseUrl, dataDir } = address;
+  try {
+    return databaseUrl ? await (await postgres()).isPostgresInUse(databaseUrl) : isSqliteInUse(dataDir);
+  } catch (cause) {
+    cannotOpen(address, cause);
+  }
 }

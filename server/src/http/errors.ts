@@ -29,8 +29,7 @@ function refusalFor(error: FastifyError): Refusal {
 
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, code, message, fields } = refusalFor(error);
-  // Only the stack is logged: a database error's other fields can quote a row.
-  if (status >= 500) request.log.error({ stack: error.stack }, message);
+  if (status >= 500) request.log.error({ err: error }, message);
   const body: ErrorBody = { error: { code, message, fields } };
   void reply.code(status).type('application/json').header('cache-control', 'no-store').send(body);
 }

@@ -1,4 +1,4 @@
-import { truncate, writeFile } from 'node:fs/promises';
+import { rm, symlink, truncate, writeFile } from 'node:fs/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { NASHVILLE, clientOf, signUp } from '../support/apiClient';
 import { createScratchStore } from '../support/scratchStore';
@@ -74,6 +74,16 @@ test('restore replaces a store with accounts only when told to, and never under 
   await other.start();
   expect((await resident.get('/me')).status).toBe(401);
   expect((await clientOf(other, band.token).get(`/shows/${show.id}`)).status).toBe(200);
+});
+
+test('a backup that fails leaves its folder ready for another try', async () => {
+  const { env, folder } = await backUpOneShow();
+  const brokenLink = `${env.DATA_DIR}/media/broken`;
+  await symlink('nowhere', brokenLink);
+
+  expect((await runCommand(['backup', `${folder}2`], env)).code).toBe(1);
+  await rm(brokenLink);
+  await succeeds(['backup', `${folder}2`], env);
 });
 
 test('a wrong folder or a damaged backup is refused', async () => {

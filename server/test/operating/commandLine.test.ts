@@ -1,10 +1,13 @@
+import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { once } from 'node:events';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { version } from '../../../package.json';
 import { writeFact } from '../../src/db/facts';
+import { openLog } from '../../src/log';
 import { NASHVILLE, clientOf, signUp } from '../support/apiClient';
+import { createScratchStore } from '../support/scratchStore';
 import { runCommand, startServerProcess } from '../support/serverProcess';
 import { openStream } from '../support/streamReader';
 import { startTestServer } from '../support/testServer';
@@ -32,6 +35,7 @@ test('whatever stops the server from starting gets one line that names it', asyn
   const cases = [
     [{ PORT: 'eighty' }, /PORT must be a whole number/],
     [{ DATABASE_URL: 'mysql://localhost' }, /DATABASE_URL must start with postgres/],
+    [{ PUBLIC_URL: 'https://town.example/gigs' }, /PUBLIC_URL must be an address with no path/],
     [{ PORT: new URL(busy.url).port }, /Port \d+ is already in use/],
     [{ DATA_DIR: `${notAFolder}/data` }, /Cannot write to the folder/],
     [newer.env, /written by a newer release \(format 99/],
@@ -42,7 +46,20 @@ test('whatever stops the server from starting gets one line that names it', asyn
   }
 });
 
-test('SIGTERM finishes a request that is under way and closes the streams', async () => {
+test('a command that is run without the server’s settings says so, and makes no store', async () => {
+  const { env, remove } = await createScratchStore();
+  onTestFinished(remove);
+  for (const args of [
+    ['moderator', 'grant'],
+    ['password', 'reset'],
+  ]) {
+    const { stderr } = await runCommand([...args, 'name@example.com'], { DATA_DIR: env.DATA_DIR });
+    expect(stderr).toContain(`There is no store in ${env.DATA_DIR}`);
+  }
+  expect(existsSync(env.DATA_DIR)).toBe(false);
+});
+
+test('SIGTERM, even twice, finishes a request that is under way and closes the streams', async () => {
   const server = await serve();
   const band = await signUp(server, 'band');
   const stream = await openStream(server, band);
@@ -57,6 +74,7 @@ test('SIGTERM finishes a request that is under way and closes the streams', asyn
 
   const exit = server.kill('SIGTERM');
   await stream.ended;
+  void server.kill('SIGTERM');
   const [response] = await once(posting.end(body), 'response');
 
   expect(response.resume().statusCode).toBe(201);
@@ -84,6 +102,30 @@ test('the log is JSON and holds no secrets or positions', async () => {
   for (const secret of [fan.email, fan.password, fan.token, 'secret-push-token', '36.165', '86.784']) {
     expect(stdout + stderr).not.toContain(secret);
   }
+});
+
+test('a logged error leaves out the row that it quotes', () => {
+  const write = vi.spyOn(process.stdout, 'write').mockReturnValue(true);
+  onTestFinished(() => write.mockRestore());
+  const err = Object.assign(new Error('duplicate key'), { code: '23505', detail: 'name@example.com' });
+
+  openLog('error').error({ err }, 'Background work failed');
+
+  expect(JSON.parse(write.mock.lastCall[0]).err).toEqual({ code: '23505', stack: err.stack });
+});
+
+test('a call with no body may name any content type, and one with a body must name JSON', async () => {
+  const server = await startTestServer();
+  const [band, fan] = [await signUp(server, 'band'), await signUp(server)];
+  const form = 'application/x-www-form-urlencoded';
+  const follow = (type, body?) =>
+    fan.call('PUT', `/follows/${band.id}`, { body, headers: { 'content-type': type } });
+
+  for (const type of ['application/json', form]) expect((await follow(type)).status).toBe(200);
+  expect(await follow(form, {})).toMatchObject({
+    status: 415,
+    text: expect.stringContaining('application/json'),
+  });
 });
 
 test('the API describes itself, reports its health, and leaves other addresses to the app', async () => {

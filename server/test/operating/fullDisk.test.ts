@@ -1,6 +1,11 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { open } from 'node:fs/promises';
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { NASHVILLE, signUp } from '../support/apiClient';
+import { COMMAND, startServerProcess } from '../support/serverProcess';
 import { startTestServer } from '../support/testServer';
 
 test('a full disk gives a clear 503, damages nothing, and passes once there is room', async () => {
@@ -27,3 +32,23 @@ test('a full disk gives a clear 503, damages nothing, and passes once there is r
   expect((await band.post('/shows', fields)).status).toBe(201);
   expect(await listed()).toBe(accepted + 1);
 });
+
+// Linux has this file, on which every write fails for lack of room.
+test.runIf(existsSync('/dev/full'))(
+  'a server whose log is on a full disk answers, and stops when told to',
+  async () => {
+    const server = await startServerProcess();
+    onTestFinished(server.close);
+    await server.kill();
+    const log = await open('/dev/full', 'w');
+    const env = { ...server.env, PORT: new URL(server.url).port };
+    const child = spawn(process.execPath, [COMMAND, 'serve'], { env, stdio: ['ignore', log.fd, log.fd] });
+    onTestFinished(() => void child.kill('SIGKILL'));
+    await log.close();
+
+    const band = await vi.waitFor(() => signUp(server, 'band'), { timeout: 30_000, interval: 100 });
+    expect((await band.postShow()).status).toBe('active');
+    child.kill('SIGTERM');
+    expect(await once(child, 'exit')).toEqual([0, null]);
+  },
+);

@@ -7,7 +7,7 @@ import { createScratchStore } from './scratchStore';
 type Environment = Record<string, string | undefined>;
 
 // The app's tests run from mobile/, and all others from the root.
-const COMMAND = resolve(existsSync('server') ? '.' : '..', 'dist/server/main.js');
+export const COMMAND = resolve(existsSync('server') ? '.' : '..', 'dist/server/main.js');
 const OUTPUT_KEPT = 200_000;
 
 /** Starts the built `local-gigs` with these settings and no others. */
