@@ -31,7 +31,7 @@ async function resetPassword(email: string) {
   const password = randomBytes(10).toString('hex');
   const passwordHash = await hashPassword(password);
   await changeAccount(email, async (work, user) => {
-    await updateUser(work, user, { passwordHash });
+    await updateUser(work, user, { passwordHash, pushToken: null });
     await endOtherSessions(work, user.id);
   });
   console.log(`${email} is signed out everywhere. New password: ${password}`);

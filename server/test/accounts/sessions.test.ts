@@ -81,12 +81,17 @@ test('changing the password needs the current one, and ends every other session'
 test('the operator resets a password while the server runs', async () => {
   const server = await startTestServer();
   const fan = await signUp(server);
+  await fan.patch('/me', { pushToken: 'lost-phone' });
   const stream = await openStream(server, fan);
 
   const { stdout } = await runCommand(['password', 'reset', fan.email.toUpperCase()], server.env);
   await stream.ended;
   expect([(await fan.get('/me')).status, (await logIn(server, fan)).status]).toEqual([401, 401]);
-  expect((await logIn(server, { ...fan, password: /New password: (\S+)/.exec(stdout)[1] })).status).toBe(200);
+  const password = /New password: (\S+)/.exec(stdout)[1];
+  expect((await logIn(server, { ...fan, password })).body.user).toMatchObject({
+    id: fan.id,
+    pushToken: null,
+  });
 });
 
 test('only the operator makes a moderator', async () => {
