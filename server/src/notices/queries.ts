@@ -76,10 +76,8 @@ export const pruneNoticesJob: Job = {
       .select('notices.id')
       .where('overAt', '<', context.now() - KEPT_AFTER_SHOW_MS)
       .execute();
-    for await (const ids of batchesOf(
-      stale.map(({ id }) => id),
-      NOTICES_PER_PRUNE,
-    )) {
+    const staleIds = stale.map(({ id }) => id);
+    for await (const ids of batchesOf(staleIds, NOTICES_PER_PRUNE)) {
       if (stopping.aborted) return;
       await context.write(({ db }) => db.deleteFrom('notices').where('id', 'in', ids).execute());
     }

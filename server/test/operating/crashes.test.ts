@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { withStore } from '../../src/db/store';
+import { openStore } from '../../src/db/store';
 import { bodyOf, hoursFromNow, signUp } from '../support/apiClient';
 import { solidPng } from '../support/png';
 import { startServerProcess } from '../support/serverProcess';
@@ -77,9 +77,8 @@ test(
       await stream.next('heartbeat');
     }
 
-    await (
-      await importIntoNewVenue()
-    )();
+    const applyFirstImport = await importIntoNewVenue();
+    await applyFirstImport();
     for (let kill = 0; kill < KILLS; kill++) {
       await resumeStream();
       const applyImport = await importIntoNewVenue();
@@ -95,46 +94,29 @@ test(
     }
     await resumeStream();
 
-    await withStore(
-      { dataDir: server.env.DATA_DIR, databaseUrl: server.env.DATABASE_URL },
-      async ({ db }) => {
-        const shows = await db.selectFrom('shows').selectAll().execute();
-        const rsvps = await db.selectFrom('rsvps').selectAll().execute();
-        const missing = (wanted, stored) => wanted.filter((each) => !stored.includes(each));
-        expect(
-          missing(
-            done.shows,
-            shows.map(({ id }) => id),
-          ),
-        ).toEqual([]);
-        expect(
-          missing(
-            done.rsvps,
-            rsvps.map(({ showId, userId }) => `${showId} ${userId}`),
-          ),
-        ).toEqual([]);
-        expect(
-          shows.filter((show) => show.rsvpCount !== rsvps.filter(({ showId }) => showId === show.id).length),
-        ).toEqual([]);
+    const store = await openStore({ dataDir: server.env.DATA_DIR, databaseUrl: server.env.DATABASE_URL });
+    const shows = await store.db.selectFrom('shows').selectAll().execute();
+    const rsvps = await store.db.selectFrom('rsvps').selectAll().execute();
+    await store.close();
 
-        const importers = shows.filter(({ title }) => title === 'Imported').map(({ ownerId }) => ownerId);
-        for (const venueId of new Set([...done.imports, ...importers])) {
-          expect(importers.filter((id) => id === venueId)).toHaveLength(ROWS_PER_IMPORT);
-        }
+    const showIds = shows.map(({ id }) => id);
+    const rsvpKeys = rsvps.map(({ showId, userId }) => `${showId} ${userId}`);
+    const rsvpsTo = (show) => rsvps.filter(({ showId }) => showId === show.id);
+    expect(done.shows.filter((id) => !showIds.includes(id))).toEqual([]);
+    expect(done.rsvps.filter((key) => !rsvpKeys.includes(key))).toEqual([]);
+    expect(shows.filter((show) => show.rsvpCount !== rsvpsTo(show).length)).toEqual([]);
 
-        const announced = heard().filter(({ event }) => event === 'show.created');
-        expect(announced.map(({ data }) => data.id).sort()).toEqual(shows.map(({ id }) => id).sort());
+    const importers = shows.filter(({ title }) => title === 'Imported').map(({ ownerId }) => ownerId);
+    for (const venueId of new Set([...done.imports, ...importers])) {
+      expect(importers.filter((id) => id === venueId)).toHaveLength(ROWS_PER_IMPORT);
+    }
 
-        for (const url of new Set([...done.uploads, ...announced.map(({ data }) => data.flyer.cardUrl)])) {
-          expect(
-            (
-              await sharp((await band.get(url)).bytes)
-                .raw()
-                .toBuffer()
-            ).length,
-          ).toBeGreaterThan(0);
-        }
-      },
-    );
+    const announced = heard().filter(({ event }) => event === 'show.created');
+    expect(announced.map(({ data }) => data.id).sort()).toEqual(showIds.sort());
+
+    for (const url of new Set([...done.uploads, ...announced.map(({ data }) => data.flyer.cardUrl)])) {
+      const { bytes } = await band.get(url);
+      expect((await sharp(bytes).raw().toBuffer()).length).toBeGreaterThan(0);
+    }
   },
 );
