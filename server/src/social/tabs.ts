@@ -8,7 +8,6 @@ import { DAY_MS } from '@contract/time';
 import type { Scope } from '../context';
 import type { Db } from '../db/tables';
 import { pageOf, readCursor } from '../http/cursor';
-import { SHOW_REF } from '../shows/showJson';
 import { visibleTo } from '../shows/visibility';
 import type { Looker } from '../shows/visibility';
 
@@ -19,34 +18,40 @@ const LONGEST_RUN_MS = SHOW_LIMITS.days * DAY_MS;
 const tabCursor = z.object({ now: z.int(), isPast: z.boolean(), startsAt: z.int(), id: idField });
 type Position = z.infer<typeof tabCursor>;
 
-/** A tab as lists that share no show, each of which an index holds in order of start. */
+/** A tab as lists that an index each holds in order of start. A band's own show is usually in both of its lists. */
 function listsOf(db: Db, viewer: Looker, userId: string, tab: ShowTab) {
-  const linkedBy = (table: 'rsvps' | 'saves' | 'showBands') =>
-    db.selectFrom(table).select(['showId', 'startsAt']).where('userId', '=', userId).as('listed');
-  const showsOf = (listed: ReturnType<typeof linkedBy>) =>
-    db.selectFrom(listed).innerJoin('shows', 'shows.id', 'listed.showId').where(visibleTo(viewer));
-
-  if (tab !== 'posted') return [showsOf(linkedBy(tab === 'liked' ? 'saves' : 'rsvps'))];
-  const owned = db.selectFrom('shows').select(['id as showId', 'startsAt']).where('ownerId', '=', userId);
-  return [showsOf(owned.as('listed')), showsOf(linkedBy('showBands')).where('shows.ownerId', '!=', userId)];
+  const shows = db
+    .selectFrom('shows')
+    .select(['shows.version', 'shows.rsvpCount', 'shows.overAt'])
+    .where(visibleTo(viewer));
+  const linkedBy = (table: 'rsvps' | 'saves' | 'showBands') => {
+    const links = db.selectFrom(table).select(['showId', 'startsAt']).where('userId', '=', userId);
+    return shows
+      .innerJoin(links.as('link'), 'link.showId', 'shows.id')
+      .select(['link.showId as id', 'link.startsAt']);
+  };
+  const owned = shows.where('ownerId', '=', userId).select(['id', 'startsAt']);
+  const lists =
+    tab === 'posted' ? [owned, linkedBy('showBands')] : [linkedBy(tab === 'liked' ? 'saves' : 'rsvps')];
+  return lists.map((list) => db.selectFrom(list.as('listed')));
 }
 type TabList = ReturnType<typeof listsOf>[number];
 
 /** Upcoming shows run forwards in time from the position, and past ones backwards. */
 async function readFrom(lists: TabList[], { now, isPast, startsAt, id }: Position, wanted: number) {
   const [order, beyond] = isPast ? (['desc', '<'] as const) : (['asc', '>'] as const);
-  const isInHalf = isPast ? sql<boolean>`shows."overAt" < ${now}` : sql<boolean>`shows."overAt" >= ${now}`;
   const read = (list: TabList) =>
     list
-      .select([...SHOW_REF, 'listed.startsAt'])
-      .where(isInHalf)
-      .where(sql<boolean>`(listed."startsAt", listed."showId") ${sql.raw(beyond)} (${startsAt}, ${id})`)
-      .orderBy('listed.startsAt', order)
-      .orderBy('listed.showId', order)
+      .selectAll()
+      .where('overAt', isPast ? '<' : '>=', now)
+      .where(sql<boolean>`("startsAt", id) ${sql.raw(beyond)} (${startsAt}, ${id})`)
+      .orderBy('startsAt', order)
+      .orderBy('id', order)
       .limit(sql.lit(wanted))
       .execute();
 
-  const rows = (await Promise.all(lists.map(read))).flat();
+  const found = (await Promise.all(lists.map(read))).flat();
+  const rows = [...new Map(found.map((row) => [row.id, row])).values()];
   rows.sort((a, b) => a.startsAt - b.startsAt || (a.id < b.id ? -1 : 1));
   return (isPast ? rows.reverse() : rows).slice(0, wanted).map((row) => ({ ...row, isPast }));
 }
@@ -73,14 +78,14 @@ export async function pageOfTab(
 }
 
 export async function countTab({ db }: Scope, viewer: Looker, userId: string, tab: ShowTab): Promise<number> {
-  let total = 0;
+  const ids = new Set<string>();
   for (const list of listsOf(db, viewer, userId, tab)) {
-    const counted = list.select('listed.showId').limit(sql.lit(MAX_COUNTED + 1));
-    const { count } = await db
-      .selectFrom(counted.as('counted'))
-      .select(({ fn }) => fn.countAll<number>().as('count'))
-      .executeTakeFirstOrThrow();
-    total += count;
+    for (const { id } of await list
+      .select('id')
+      .limit(sql.lit(MAX_COUNTED + 1))
+      .execute())
+      ids.add(id);
+    if (ids.size > MAX_COUNTED) return MAX_COUNTED + 1;
   }
-  return Math.min(total, MAX_COUNTED + 1);
+  return ids.size;
 }

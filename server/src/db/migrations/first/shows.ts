@@ -42,7 +42,11 @@ export const createShowTables: Migration = async (schema, { text, integer, real 
     .addColumn('createdAt', integer, required)
     .addColumn('updatedAt', integer, required)
     .execute();
-  await schema.createIndex('showsByOwner').on('shows').columns(['ownerId', 'startsAt', 'id']).execute();
+  await schema
+    .createIndex('showsByOwner')
+    .on('shows')
+    .columns(['ownerId', 'startsAt', 'id', 'overAt', 'hidden'])
+    .execute();
   await schema
     .createIndex('showsByVenue')
     .on('shows')
