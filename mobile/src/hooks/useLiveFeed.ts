@@ -13,7 +13,7 @@ export function useLiveFeed(filters: FeedFilters, scrolledTo: () => Show | undef
   const { data: listing, error, refetch, isFetched } = useQuery(listingQuery(filters, scrolledTo));
   useLiveEvents({
     onShows: (changes) => applyLiveChanges(filters, changes),
-    // After a restore from a backup, event ids begin again from a lower number.
+    // If the server's database was rolled back, event ids begin again from a lower number.
     onMissed: (cause) =>
       cause === 'reset' && changeListing(filters, (stale) => ({ ...stale, lastEventId: -1 })),
   });

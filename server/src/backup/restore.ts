@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { sqliteFileIn } from '../db/sqlite';
 import { isStoreInUse, withStore } from '../db/store';
 import type { Store } from '../db/store';
+import { restartLog } from '../live/changeLog';
 import type { Settings } from '../settings';
 import { copyMedia, mediaFolderIn } from './copyMedia';
 import { copyRows, tablesOf } from './copyRows';
@@ -43,7 +44,10 @@ export async function restore(settings: Settings, backupDir: string, { force = f
     await withBackup(settings, backupDir, async (backup) => {
       const tables = await tablesOf(backup);
       await copyMedia(mediaFolderIn(backupDir), settings.mediaDir);
-      await store.write((to) => copyRows(tables, backup.db, to));
+      await store.write(async (to) => {
+        await copyRows(tables, backup.db, to);
+        await restartLog(to, Date.now());
+      });
     });
   });
 }

@@ -56,6 +56,15 @@ export async function recordChanges({ db, now }: Work, changes: Change[]): Promi
   return id;
 }
 
+/** Starts the log again past any id that was ever given out, so that every client loads afresh. */
+export async function restartLog(db: Db, now: number): Promise<void> {
+  // Ids rise by less than one a millisecond, so the clock is ahead of those that a backup lacks.
+  const id = Math.max(now, (await latestChangeId(db)) + 1);
+  const placeholder: Change = { kind: 'notice' };
+  await db.deleteFrom('changes').execute();
+  await insertRows(db, 'changes', [{ id, change: JSON.stringify(placeholder), createdAt: now }]);
+}
+
 export async function changesBetween(db: Db, firstId: number, lastId: number): Promise<LoggedChange[]> {
   const rows = await db
     .selectFrom('changes')

@@ -44,7 +44,7 @@ export class Hub implements Audience {
 
   /** Replays what the stream has missed, then keeps it fed until it closes. */
   async add(stream: Stream, latestId: number): Promise<void> {
-    // An id from the future was given by another store, such as the one before a restore.
+    // An id from the future was given before the database was rolled back, as from a disk snapshot.
     if (stream.position > latestId) resetStream(stream, latestId);
     while (isOpen(stream) && stream.position < Math.max(latestId, this.position)) {
       await replay(this.context, stream, Math.max(latestId, this.position));

@@ -1,8 +1,9 @@
 import { rm, symlink, truncate, writeFile } from 'node:fs/promises';
 import { expect, onTestFinished, test } from 'vitest';
-import { NASHVILLE, clientOf, signUp } from '../support/apiClient';
+import { NASHVILLE, accountOf, clientOf, signUp } from '../support/apiClient';
 import { createScratchStore } from '../support/scratchStore';
 import { runCommand, startServerProcess } from '../support/serverProcess';
+import { openStream } from '../support/streamReader';
 import { startTestServer } from '../support/testServer';
 
 const ON_SQLITE = { DATABASE_URL: undefined };
@@ -74,6 +75,20 @@ test('restore replaces a store with accounts only when told to, and never under 
   await other.start();
   expect((await resident.get('/me')).status).toBe(401);
   expect((await clientOf(other, band.token).get(`/shows/${show.id}`)).status).toBe(200);
+});
+
+test('a phone that saw changes which a restore has undone is told to load again, however late it returns', async () => {
+  const { band, folder } = await backUpOneShow();
+  await band.postShow({ title: 'Not in the backup' });
+  const { lastEventId } = (await band.get('/shows', NASHVILLE)).body;
+  const env = await emptyStore();
+  await succeeds(['restore', folder], env);
+
+  const restored = await startTestServer({ env });
+  for (const title of ['One', 'Two', 'Three']) await accountOf(restored, band).postShow({ title });
+  const stream = await openStream(restored, band, { lastEventId, query: { greet: true } });
+  await stream.next('heartbeat');
+  expect(stream.events.map(({ event }) => event)).toEqual(['reset', 'heartbeat']);
 });
 
 test('a backup that fails leaves its folder ready for another try', async () => {
