@@ -22,5 +22,5 @@ export async function sendLetter(work: Work, { from, to, shows, deed, kind }: Le
   const several = `${shows.length} ${shareTitle ? `dates of ${first.title}` : 'shows'}`;
   const sender = await requireUser(work, from);
   const message = `${sender.displayName} ${deed(shows.length === 1 ? first.title : several)}`;
-  await sendNotice(work, [to], { showId: first.id, kind, message });
+  await sendNotice(work, [to], { show: first, kind, message });
 }

@@ -7,12 +7,11 @@ import type { Db } from '../db/tables';
 import type { Job } from '../jobs';
 import { visibleTo } from '../shows/visibility';
 import type { Looker } from '../shows/visibility';
-import type { NoticeTables } from './tables';
+import { followersToTell, noticesWithFollowers } from './followers';
+import type { NoticeRow } from './tables';
 
 const KEPT_AFTER_SHOW_MS = 30 * DAY_MS;
 const NOTICES_PER_PRUNE = 20;
-
-type NoticeRow = NoticeTables['notices'];
 
 export const toNotice = (row: NoticeRow, showTitle: string, seen: boolean): Notice => ({
   id: String(row.id),
@@ -27,14 +26,27 @@ export const toNotice = (row: NoticeRow, showTitle: string, seen: boolean): Noti
 const noticesWithShows = (db: Db) =>
   db.selectFrom('notices').innerJoin('shows', 'shows.id', 'notices.showId');
 
+const followedNoticeIds = (db: Db, userId: string) =>
+  noticesWithFollowers(db).select('notices.id').where('followerId', '=', userId);
+
 export async function listNotices({ db }: Scope, viewer: Looker): Promise<Notice[]> {
+  const received = db.selectFrom('noticeRecipients').select('noticeId as id').where('userId', '=', viewer.id);
+  const latest = await Promise.all([
+    received.orderBy('noticeId', 'desc').limit(NOTICES_LISTED).execute(),
+    followedNoticeIds(db, viewer.id).orderBy('notices.id', 'desc').limit(NOTICES_LISTED).execute(),
+  ]);
+  const ids = latest.flat().map(({ id }) => id);
+  if (ids.length === 0) return [];
+
   const rows = await noticesWithShows(db)
-    .innerJoin('noticeRecipients', 'noticeId', 'notices.id')
+    .leftJoin('noticeRecipients', (join) =>
+      join.onRef('noticeId', '=', 'notices.id').on('userId', '=', viewer.id),
+    )
     .selectAll('notices')
     .select(['title', 'seen'])
-    .where('userId', '=', viewer.id)
+    .where('notices.id', 'in', ids)
     .where(visibleTo(viewer))
-    .orderBy('noticeId', 'desc')
+    .orderBy('notices.id', 'desc')
     .limit(NOTICES_LISTED)
     .execute();
   return rows.map((row) => toNotice(row, row.title, row.seen === 1));
@@ -44,15 +56,24 @@ export async function listNotices({ db }: Scope, viewer: Looker): Promise<Notice
 export async function noticesBetween({ db }: Scope, firstId: number, lastId: number, userId?: string) {
   const deliveries = db
     .selectFrom('noticeRecipients')
-    .where('noticeId', '>=', firstId)
-    .where('noticeId', '<=', lastId)
+    .where((is) => is.between('noticeId', firstId, lastId))
     .$call((all) => (userId ? all.where('userId', '=', userId) : all));
+  const idsFor = (id: string) =>
+    followedNoticeIds(db, id)
+      .where((is) => is.between('notices.id', firstId, lastId))
+      .unionAll(deliveries.select('noticeId as id'));
   const rows = await db
     .selectFrom('notices')
     .selectAll()
-    .where('id', 'in', deliveries.select('noticeId'))
+    .where((is) => (userId ? is('id', 'in', idsFor(userId)) : is.between('id', firstId, lastId)))
     .execute();
+
   const notices = new Map(rows.map((row) => [row.id, { row, seenBy: new Map<string, boolean>() }]));
+  for (const { row, seenBy } of notices.values()) {
+    if (!row.presenterId) continue;
+    for await (const ids of followersToTell(db, row.id, row.presenterId, userId))
+      for (const id of ids) seenBy.set(id, false);
+  }
   for (const { noticeId, userId, seen } of await deliveries.selectAll().execute()) {
     notices.get(noticeId)?.seenBy.set(userId, seen === 1);
   }
@@ -60,11 +81,19 @@ export async function noticesBetween({ db }: Scope, firstId: number, lastId: num
 }
 
 export async function markSeen({ db }: Work, userId: string, ids: string[]): Promise<void> {
+  const noticeIds = ids.map(Number);
+  const followed = followedNoticeIds(db, userId).where('notices.id', 'in', noticeIds);
+  await db
+    .insertInto('noticeRecipients')
+    .columns(['noticeId', 'userId', 'seen'])
+    .expression(followed.select(({ lit }) => ['followerId', lit(1).as('seen')]))
+    .onConflict((known) => known.doNothing())
+    .execute();
   await db
     .updateTable('noticeRecipients')
     .set({ seen: 1 })
     .where('userId', '=', userId)
-    .where('noticeId', 'in', ids.map(Number))
+    .where('noticeId', 'in', noticeIds)
     .execute();
 }
 

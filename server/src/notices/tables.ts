@@ -1,8 +1,17 @@
 import type { Notice } from '@contract/notices';
 import type { Flag } from '../db/tables';
 
+export interface NoticeRow extends Pick<Notice, 'showId' | 'kind' | 'message'> {
+  /** That of its entry in the change log. */
+  id: number;
+  /** The account whose followers it is for. Each gets a recipient's row only on seeing it. */
+  presenterId: string | null;
+  /** The account whose followers heard of the show earlier. */
+  firstPresenterId: string | null;
+  createdAt: number;
+}
+
 export interface NoticeTables {
-  /** A notice's id is that of its entry in the change log. */
-  notices: { id: number; showId: string; kind: Notice['kind']; message: string; createdAt: number };
+  notices: NoticeRow;
   noticeRecipients: { noticeId: number; userId: string; seen: Flag };
 }

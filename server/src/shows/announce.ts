@@ -3,7 +3,8 @@ import { phaseOf } from '@contract/nights';
 import { hostOf } from '@contract/shows';
 import { findUsers } from '../accounts/users';
 import type { Work } from '../context';
-import { sendNotice } from '../notices/send';
+import { sendNotice, sendToFollowers } from '../notices/send';
+import { hasFollowers } from '../social/follows';
 import type { ShowWrite } from './save';
 import type { StoredShow } from './storedShow';
 
@@ -22,11 +23,11 @@ async function tellOwners(work: Work, writes: ShowWrite[]) {
   const flipped = writes.flatMap(({ before, after }) =>
     before && after && before.hidden !== after.hidden ? after : [],
   );
-  for (const [ownerId, { id, hidden }] of new Map(flipped.map((show) => [show.ownerId, show]))) {
+  for (const [ownerId, last] of new Map(flipped.map((show) => [show.ownerId, show]))) {
     const count = flipped.filter((show) => show.ownerId === ownerId).length;
     const subject = count === 1 ? 'Your show was' : `${count} of your shows were`;
-    const message = `${subject} ${hidden ? 'hidden after a report' : 'restored by a moderator'}`;
-    await sendNotice(work, [ownerId], { showId: id, message });
+    const message = `${subject} ${last.hidden ? 'hidden after a report' : 'restored by a moderator'}`;
+    await sendNotice(work, [ownerId], { show: last, message });
   }
 }
 
@@ -37,7 +38,7 @@ async function tellAttendees(work: Work, before: StoredShow, after: StoredShow) 
   await sendNotice(
     work,
     rsvps.map(({ userId }) => userId),
-    { showId: after.id, message },
+    { show: after, message },
   );
 }
 
@@ -52,23 +53,15 @@ function presenterOf({ before, after }: ShowWrite): string | null {
 async function tellFollowersOf(work: Work, presenterId: string, shows: StoredShow[]) {
   const [first] = shows.toSorted((a, b) => a.startsAt - b.startsAt);
   if (!first) return;
-  const followersOf = (id: string) =>
-    work.db.selectFrom('follows').select('followerId').where('followeeId', '=', id);
-  const followers = await followersOf(presenterId)
-    .$if(presenterId !== first.ownerId, (all) => all.except(followersOf(first.ownerId)))
-    .execute();
-  const presenter = followers.length > 0 && (await findUsers(work, [presenterId])).get(presenterId);
+  const presenter =
+    (await hasFollowers(work, presenterId)) && (await findUsers(work, [presenterId])).get(presenterId);
   if (!presenter) return;
 
   const news = shows.length === 1 ? `a new show: ${first.title}` : `${shows.length} new shows`;
-  await sendNotice(
-    work,
-    followers.map(({ followerId }) => followerId),
-    {
-      showId: first.id,
-      message: `${presenter.displayName} posted ${news}`,
-    },
-  );
+  await sendToFollowers(work, presenterId, {
+    show: first,
+    message: `${presenter.displayName} posted ${news}`,
+  });
 }
 
 export async function announce(work: Work, writes: ShowWrite[], tellFollowers: boolean): Promise<void> {

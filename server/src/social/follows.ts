@@ -2,6 +2,7 @@ import { isPoster } from '@contract/accounts';
 import { MAX_FOLLOWED } from '@contract/social';
 import type { Scope, Work } from '../context';
 import { conflict, invalid } from '../http/failure';
+import { latestChangeId } from '../live/changeLog';
 import type { Looker } from '../shows/visibility';
 import { requireVisibleUser } from './people';
 
@@ -16,6 +17,11 @@ export async function listFollowedIds(scope: Scope, followerId: string): Promise
 export async function isFollowing(scope: Scope, followerId: string, followeeId: string): Promise<boolean> {
   const follow = followsOf(scope, followerId).select('followeeId').where('followeeId', '=', followeeId);
   return (await follow.executeTakeFirst()) !== undefined;
+}
+
+export async function hasFollowers({ db }: Scope, followeeId: string): Promise<boolean> {
+  const follows = db.selectFrom('follows').select('followerId').where('followeeId', '=', followeeId);
+  return (await follows.limit(1).executeTakeFirst()) !== undefined;
 }
 
 export async function follow(work: Work, viewer: Looker, followeeId: string): Promise<void> {
@@ -33,7 +39,12 @@ export async function follow(work: Work, viewer: Looker, followeeId: string): Pr
   }
   await work.db
     .insertInto('follows')
-    .values({ followerId: viewer.id, followeeId, createdAt: work.now() })
+    .values({
+      followerId: viewer.id,
+      followeeId,
+      afterChangeId: await latestChangeId(work.db),
+      createdAt: work.now(),
+    })
     .execute();
 }
 

@@ -9,5 +9,6 @@ interface ShowMarkRow {
 export interface SocialTables {
   rsvps: ShowMarkRow;
   saves: ShowMarkRow;
-  follows: { followerId: string; followeeId: string; createdAt: number };
+  /** A follower gets the notices that come after `afterChangeId`. */
+  follows: { followerId: string; followeeId: string; afterChangeId: number; createdAt: number };
 }

@@ -43,7 +43,7 @@ test('following stops at its limit, with a message that gives it', async () => {
     await insertRows(
       work.db,
       'follows',
-      ids.map((followeeId) => ({ followerId: fan.id, followeeId, createdAt: 0 })),
+      ids.map((followeeId) => ({ followerId: fan.id, followeeId, afterChangeId: 0, createdAt: 0 })),
     );
   });
 

@@ -15,9 +15,16 @@ export const createLiveTables: Migration = async (schema, { text, integer }) => 
     .addColumn('showId', text, belongsTo('shows.id'))
     .addColumn('kind', text, required)
     .addColumn('message', text, required)
+    .addColumn('presenterId', text)
+    .addColumn('firstPresenterId', text)
     .addColumn('createdAt', integer, required)
     .execute();
   await schema.createIndex('noticesByShow').on('notices').columns(['showId']).execute();
+  await schema
+    .createIndex('noticesByPresenter')
+    .on('notices')
+    .columns(['presenterId', 'id', 'firstPresenterId'])
+    .execute();
 
   await schema
     .createTable('noticeRecipients')

@@ -19,6 +19,7 @@ export const createSocialTables: Migration = async (schema, { text, integer }) =
     .createTable('follows')
     .addColumn('followerId', text, belongsTo('users.id'))
     .addColumn('followeeId', text, belongsTo('users.id'))
+    .addColumn('afterChangeId', integer, required)
     .addColumn('createdAt', integer, required)
     .addPrimaryKeyConstraint('followsKey', ['followerId', 'followeeId'])
     .execute();
