@@ -2,7 +2,7 @@ import { SAME_PLACE_KM, haversineKm } from '@contract/geo';
 import type { Place } from '@contract/places';
 import { SHOW_LIMITS } from '@contract/showInput';
 import type { Show } from '@contract/shows';
-import { DAY_MS, dayOf, isoOf } from '@contract/time';
+import { dayOf, isoOf, shiftDay } from '@contract/time';
 import type { UserRow } from '../accounts/tables';
 import { findUsers, placeOfUser, publicPlaceOf, toProfile } from '../accounts/users';
 import { calendarEntries } from '../calendars/entries';
@@ -21,6 +21,7 @@ export interface PublicShow extends Omit<Show, keyof Street | 'placeId' | 'rsvpC
 }
 
 const NOBODY = { id: '', isModerator: 0 } as const;
+const NIGHTS_READ_FIRST = 30;
 const LAST_NIGHT = '2200-01-01';
 
 function toPublicShow(stored: StoredShow, publicPlaces: (Place | null)[]): PublicShow {
@@ -58,11 +59,18 @@ export async function findPublicShow(scope: Scope, id: string) {
   return { show: toPublicShow(show, venues.map(publicPlaceOf)), venue: host && toPublicVenue(host) };
 }
 
-/** What is on a venue's calendar that was not yet over at `since`, in order. */
-export async function entriesSince(scope: Scope, venue: PublicVenue, since: number) {
-  const first = dayOf(isoOf(since - (SHOW_LIMITS.days + 1) * DAY_MS));
-  const entries = await calendarEntries(scope, NOBODY, venue.id, { first, last: LAST_NIGHT });
-  return entries.filter(({ overAt }) => overAt >= since);
+/** What is on a venue's calendar that was not yet over at `since`, in order. It stops reading once it has `wanted`. */
+export async function entriesSince(scope: Scope, venue: PublicVenue, since: number, wanted = Infinity) {
+  const today = dayOf(isoOf(since));
+  const entries = [];
+  let first = shiftDay(today, -SHOW_LIMITS.days - 1);
+  for (const last of [shiftDay(today, NIGHTS_READ_FIRST), LAST_NIGHT]) {
+    for (const entry of await calendarEntries(scope, NOBODY, venue.id, { first, last }))
+      if (entry.overAt >= since) entries.push(entry);
+    if (entries.length >= wanted) break;
+    first = shiftDay(last, 1);
+  }
+  return entries;
 }
 
 const SHOWS_PER_TURN = 25;

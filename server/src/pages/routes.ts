@@ -72,7 +72,7 @@ const programmeRoute =
         if (!venue) return sendMissing(reply, 'venue');
         const { page, theme } = request.query;
         const visit = visitOf(context, request);
-        const upcoming = await entriesSince(context, venue, visit.now);
+        const upcoming = await entriesSince(context, venue, visit.now, page * SHOWS_PER_PAGE + 1);
         const entries = upcoming.slice((page - 1) * SHOWS_PER_PAGE, page * SHOWS_PER_PAGE);
         const nextPage = upcoming.length > page * SHOWS_PER_PAGE ? page + 1 : undefined;
         const states = entries.map(({ id, version, startsAt }) => [id, version, startsAt <= visit.now]);
