@@ -23,7 +23,7 @@ export const createLiveTables: Migration = async (schema, { text, integer }) => 
   await schema
     .createIndex('noticesByPresenter')
     .on('notices')
-    .columns(['presenterId', 'id', 'firstPresenterId'])
+    .columns(['presenterId', 'id', 'firstPresenterId', 'showId'])
     .execute();
 
   await schema
