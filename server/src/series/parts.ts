@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ShowEdit, ShowFields } from '@contract/showInput';
 import type { Scope, Work } from '../context';
+import { showPlaceOf } from '../shows/placing';
 import type { StoredShow } from '../shows/storedShow';
 import { hoursOf, nightsBetween } from './hours';
 import type { Hours } from './hours';
@@ -19,15 +20,7 @@ export const DETAILS = {
   lineup: ({ lineup }) => ({ lineup }),
   venueName: ({ venueName }) => ({ venueName }),
   venueId: ({ venueId }) => ({ venueId }),
-  placeId: ({ placeId, address, town, lat, lng, approximate, timeZone }) => ({
-    placeId,
-    address,
-    town,
-    lat,
-    lng,
-    approximate,
-    timeZone,
-  }),
+  placeId: showPlaceOf,
   ticketUrl: ({ ticketUrl }) => ({ ticketUrl }),
   price: ({ price }) => ({ price }),
   ageLimit: ({ ageLimit }) => ({ ageLimit }),
