@@ -33,9 +33,12 @@ export class FeedIndex {
 
   constructor(private readonly scope: Scope) {}
 
-  /** The cells hold every change up to `lastChangeId`, which is no older than this call. */
-  async cellsFor(numbers: number[]): Promise<{ cells: Cell[]; lastChangeId: number }> {
-    const lastChangeId = await this.catchUp();
+  /** The cells hold every change up to `lastChangeId`, which is no older than `wantedChangeId`. */
+  async cellsFor(
+    numbers: number[],
+    wantedChangeId: number | null,
+  ): Promise<{ cells: Cell[]; lastChangeId: number }> {
+    const lastChangeId = wantedChangeId === this.position ? this.position : await this.catchUp();
     const now = this.scope.now();
     const cells = [];
     for (const number of numbers) {

@@ -8,9 +8,9 @@ import {
 } from '@contract/feed';
 import type { FeedFilters } from '@contract/feed';
 import { MINUTE_MS } from '@contract/time';
+import type { CheckedViewer } from '../accounts/viewerLoader';
 import type { Routes } from '../http/api';
 import { sendShows } from '../shows/showJson';
-import type { Looker } from '../shows/visibility';
 import { FeedIndex } from './feedIndex';
 import { pageOfMatches } from './page';
 import { searchFor } from './search';
@@ -25,9 +25,9 @@ export const feedRoutes: Routes = (api, context) => {
   }, MINUTE_MS);
   api.addHook('onClose', async () => clearInterval(tidying));
 
-  async function look(viewer: Looker, filters: FeedFilters) {
+  async function look(viewer: CheckedViewer, filters: FeedFilters) {
     const search = await searchFor(context, viewer, filters);
-    const { cells, lastChangeId } = await index.cellsFor(search.cells);
+    const { cells, lastChangeId } = await index.cellsFor(search.cells, viewer.latestChangeId);
     return { search, cells, lastChangeId };
   }
 

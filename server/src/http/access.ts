@@ -1,6 +1,6 @@
 import { hashToken } from '../accounts/sessions';
-import type { Viewer } from '../accounts/sessions';
 import { viewerLoader } from '../accounts/viewerLoader';
+import type { CheckedViewer } from '../accounts/viewerLoader';
 import type { Context } from '../context';
 import type { Api } from './api';
 import { Refusal, forbidden } from './failure';
@@ -12,7 +12,7 @@ declare module 'fastify' {
   }
   interface FastifyRequest {
     /** Not set on public routes. */
-    viewer: Viewer;
+    viewer: CheckedViewer;
   }
 }
 

@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { sql } from 'kysely';
 import type { Coordinates } from '@contract/geo';
 import { taggedBandIds } from '@contract/shows';
 import { DAY_MS, HOUR_MS } from '@contract/time';
@@ -39,7 +40,9 @@ export function describeChange(kind: ShowChange['kind'], show: StoredShow, befor
   };
 }
 
-const selectLatest = prepared((db) => db.selectFrom('changes').select('id').orderBy('id', 'desc').limit(1));
+export const latestChange = (db: Db) =>
+  db.selectFrom('changes').select('id').orderBy('id', 'desc').limit(sql.lit(1));
+const selectLatest = prepared(latestChange);
 
 export async function latestChangeId(db: Db): Promise<number> {
   return (await selectLatest(db, undefined))[0]?.id ?? 0;
