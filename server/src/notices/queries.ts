@@ -29,15 +29,24 @@ const noticesWithShows = (db: Db) =>
 const followedNoticeIds = (db: Db, userId: string) =>
   noticesWithFollowers(db).select('notices.id').where('followerId', '=', userId);
 
-export async function listNotices({ db }: Scope, viewer: Looker): Promise<Notice[]> {
-  const received = db.selectFrom('noticeRecipients').select('noticeId as id').where('userId', '=', viewer.id);
+/** A list's worth of the user's notices before this id, newest first. */
+async function noticeIdsBefore(db: Db, userId: string, beforeId: number): Promise<number[]> {
+  const received = db
+    .selectFrom('noticeRecipients')
+    .select('noticeId as id')
+    .where('userId', '=', userId)
+    .where('noticeId', '<', beforeId);
+  const followed = followedNoticeIds(db, userId).where('notices.id', '<', beforeId);
   const latest = await Promise.all([
     received.orderBy('noticeId', 'desc').limit(NOTICES_LISTED).execute(),
-    followedNoticeIds(db, viewer.id).orderBy('notices.id', 'desc').limit(NOTICES_LISTED).execute(),
+    followed.orderBy('notices.id', 'desc').limit(NOTICES_LISTED).execute(),
   ]);
-  const ids = latest.flat().map(({ id }) => id);
-  if (ids.length === 0) return [];
+  const ids = new Set(latest.flat().map(({ id }) => id));
+  return [...ids].sort((a, b) => b - a).slice(0, NOTICES_LISTED);
+}
 
+async function visibleNotices(db: Db, viewer: Looker, ids: number[]): Promise<Notice[]> {
+  if (ids.length === 0) return [];
   const rows = await noticesWithShows(db)
     .leftJoin('noticeRecipients', (join) =>
       join.onRef('noticeId', '=', 'notices.id').on('userId', '=', viewer.id),
@@ -47,9 +56,20 @@ export async function listNotices({ db }: Scope, viewer: Looker): Promise<Notice
     .where('notices.id', 'in', ids)
     .where(visibleTo(viewer))
     .orderBy('notices.id', 'desc')
-    .limit(NOTICES_LISTED)
     .execute();
   return rows.map((row) => toNotice(row, row.title, row.seen === 1));
+}
+
+/** Reads further back for as long as hidden shows leave the list short. */
+export async function listNotices({ db }: Scope, viewer: Looker): Promise<Notice[]> {
+  const notices: Notice[] = [];
+  let beforeId: number | undefined = Number.MAX_SAFE_INTEGER;
+  while (beforeId !== undefined && notices.length < NOTICES_LISTED) {
+    const ids = await noticeIdsBefore(db, viewer.id, beforeId);
+    notices.push(...(await visibleNotices(db, viewer, ids)));
+    beforeId = ids[NOTICES_LISTED - 1];
+  }
+  return notices.slice(0, NOTICES_LISTED);
 }
 
 /** The notices with ids in this range, each with its recipients; `userId` narrows them to one user's. */

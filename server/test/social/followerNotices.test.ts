@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { createUser } from '../../src/accounts/users';
 import { follow } from '../../src/social/follows';
-import { signUp } from '../support/apiClient';
+import { reportFromStrangers, signUpModerator } from '../moderation/steps';
+import { bodyOf, signUp } from '../support/apiClient';
 import { openStream } from '../support/streamReader';
 import { startTestServer } from '../support/testServer';
 
@@ -71,4 +72,19 @@ test('each of many followers is handed to the push sender once', async () => {
   expect(server.pushes.flatMap(({ recipients }) => recipients.map(({ id }) => id)).sort()).toEqual(
     ids.sort(),
   );
+});
+
+test('the notices of a hidden account do not crowd out older ones', async () => {
+  const server = await startTestServer();
+  const [fan, band, spammer] = await Promise.all(['fan', 'band', 'band'].map((type) => signUp(server, type)));
+  for (const { id } of [band, spammer]) await fan.put(`/follows/${id}`);
+  await band.postShow({ title: 'Real' });
+  const spam = await spammer.showFields({ title: 'Spam' });
+  for (let count = 0; count < 101; count++) await spammer.postShow(spam);
+  expect(await messagesOf(fan)).toEqual(Array(100).fill('A band posted a new show: Spam'));
+  await seeAll(fan);
+
+  const [report] = await reportFromStrangers(server, spammer, 1);
+  bodyOf(await (await signUpModerator(server)).post(`/reports/${report.id}/hide`));
+  expect(await messagesOf(fan)).toEqual(['A band posted a new show: Real']);
 });
