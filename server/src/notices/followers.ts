@@ -36,13 +36,11 @@ export async function* followersToTell(
   db: Db,
   noticeId: number,
   presenterId: string,
-  onlyUserId?: string,
 ): AsyncGenerator<string[]> {
   const followers = noticesWithFollowers(db)
     .select('followerId')
     .where('notices.id', '=', noticeId)
     .where('followeeId', '=', presenterId)
-    .$call((all) => (onlyUserId ? all.where('followerId', '=', onlyUserId) : all))
     .orderBy('followerId')
     .limit(sql.lit(FOLLOWERS_PER_READ));
 

@@ -91,8 +91,8 @@ export async function noticesBetween({ db }: Scope, firstId: number, lastId: num
   const notices = new Map(rows.map((row) => [row.id, { row, seenBy: new Map<string, boolean>() }]));
   for (const { row, seenBy } of notices.values()) {
     if (!row.presenterId) continue;
-    for await (const ids of followersToTell(db, row.id, row.presenterId, userId))
-      for (const id of ids) seenBy.set(id, false);
+    const followers = userId ? [[userId]] : followersToTell(db, row.id, row.presenterId);
+    for await (const ids of followers) for (const id of ids) seenBy.set(id, false);
   }
   for (const { noticeId, userId, seen } of await deliveries.selectAll().execute()) {
     notices.get(noticeId)?.seenBy.set(userId, seen === 1);

@@ -64,7 +64,8 @@ export async function entriesSince(scope: Scope, venue: PublicVenue, since: numb
   const today = dayOf(isoOf(since));
   const entries = [];
   let first = shiftDay(today, -SHOW_LIMITS.days - 1);
-  for (const last of [shiftDay(today, NIGHTS_READ_FIRST), LAST_NIGHT]) {
+  const stops = wanted === Infinity ? [LAST_NIGHT] : [shiftDay(today, NIGHTS_READ_FIRST), LAST_NIGHT];
+  for (const last of stops) {
     for (const entry of await calendarEntries(scope, NOBODY, venue.id, { first, last }))
       if (entry.overAt >= since) entries.push(entry);
     if (entries.length >= wanted) break;

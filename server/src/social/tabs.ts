@@ -80,11 +80,8 @@ export async function pageOfTab(
 export async function countTab({ db }: Scope, viewer: Looker, userId: string, tab: ShowTab): Promise<number> {
   const ids = new Set<string>();
   for (const list of listsOf(db, viewer, userId, tab)) {
-    for (const { id } of await list
-      .select('id')
-      .limit(sql.lit(MAX_COUNTED + 1))
-      .execute())
-      ids.add(id);
+    const counted = list.select('id').limit(sql.lit(MAX_COUNTED + 1));
+    for (const { id } of await counted.execute()) ids.add(id);
     if (ids.size > MAX_COUNTED) return MAX_COUNTED + 1;
   }
   return ids.size;
